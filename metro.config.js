@@ -1,0 +1,4 @@
+require('./scripts/polyfillNode')
+const { getDefaultConfig } = require('expo/metro-config')
+
+module.exports = getDefaultConfig(__dirname)
