@@ -1,0 +1,10 @@
+const MEGABYTE = 1024 * 1024
+
+export const MAX_DOCUMENT_BYTES = 50 * MEGABYTE
+export const MAX_ATTACHMENT_BYTES = 5 * MEGABYTE
+export const MAX_ARTWORK_BYTES = 20 * MEGABYTE
+export const MAX_FEED_EPISODES = 20_000
+export const MAX_IMPORT_PODCASTS = 5000
+export const MAX_REDIRECTS = 20
+export const MAX_CONCURRENT_FEEDS = 6
+export const MAX_CONCURRENT_DOWNLOADS = 3

@@ -1,0 +1,3 @@
+export type Chapter = { startSec: number; title: string }
+
+export type TranscriptLine = { startSec: number; speaker: string | null; text: string }
