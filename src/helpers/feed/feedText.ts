@@ -1,0 +1,26 @@
+import { maxBy } from 'es-toolkit'
+import { convertHtmlToText } from '../text/html'
+import { unwrapCdata } from '../xml/elementRanges'
+import { decodeEntities } from '../xml/parseXml'
+
+const MAX_TITLE_LENGTH = 1000
+const MAX_NOTES_LENGTH = 200_000
+
+/** Makes `text` one line, decoding entities that the publisher escaped twice. */
+export const cleanTitle = (text: string): string => {
+	const title = text.slice(0, MAX_TITLE_LENGTH)
+	const plainText = title.includes('</') ? convertHtmlToText(title) : decodeEntities(title)
+	return plainText.replace(/\s{2,}|[\t\n\r]/g, ' ')
+}
+
+/** Returns the longest raw content among `names`: the others are usually excerpts of it. */
+export const selectNotesXml = (rawContent: Record<string, string>, names: string[]): string => {
+	const candidates = names.map((name) => rawContent[name] ?? '')
+	return (maxBy(candidates, (content) => content.length) ?? '').slice(0, MAX_NOTES_LENGTH)
+}
+
+/** Converts the raw XML content of a notes element to the HTML that it encodes. */
+export const decodeNotesXml = (notesXml: string): string => {
+	const isInlineMarkup = !notesXml.includes('<![CDATA[') && notesXml.includes('</')
+	return isInlineMarkup ? notesXml : unwrapCdata(notesXml, decodeEntities)
+}
