@@ -1,0 +1,31 @@
+import { createStore } from 'zustand/vanilla'
+import { SECOND_MS } from '@/constants/time'
+import { getErrorCode } from '@/helpers/errors'
+import { t } from '@/locales'
+import { createRestartableTimer, type Clock } from '@/service/clock'
+
+type Notice = { text: string; onUndo?: () => void }
+
+export const NOTICE_DURATION_MS = 6 * SECOND_MS
+
+/** The one transient message on screen. */
+export const createNotices = (clock: Clock) => {
+	const store = createStore<{ notice: Notice | null }>(() => ({ notice: null }))
+	const dismissNotice = () => store.setState({ notice: null })
+	const dismissTimer = createRestartableTimer(clock, dismissNotice)
+
+	const showNotice = (text: string, onUndo?: () => void): void => {
+		store.setState({ notice: { text, onUndo } })
+		dismissTimer.startTimer(NOTICE_DURATION_MS)
+	}
+
+	return {
+		store,
+		showNotice,
+		dismissNotice,
+		/** Shows the message of the error that `task` rejects with, if it does. */
+		reportFailure: (task: Promise<unknown>): void => {
+			task.catch((error: unknown) => showNotice(t(`errors.${getErrorCode(error)}`)))
+		},
+	}
+}
