@@ -1,0 +1,173 @@
+import { SECOND_MS } from '@/constants/time'
+import { throwIfAborted } from '@/helpers/async'
+import { getErrorCode } from '@/helpers/errors'
+import { getStartPosition } from '@/helpers/playback/bounds'
+import { isPastPlayedThreshold } from '@/helpers/playback/progress'
+import type { AudioStatus } from '@/service/audio/types'
+import { createRestartableTimer } from '@/service/clock'
+import type { ErrorCode } from '@/types/errors'
+import type { Core } from '../core'
+import type { Downloads } from '../downloads'
+import { createAudioLoader } from './loadAudio'
+
+type SessionCallbacks = {
+	/** The engine moved to the start position without user action. */
+	onStartPosition: (positionSec: number) => void
+	/** A status event updated the player store. */
+	onStatus: () => void
+	onEnd: () => void
+}
+
+/** iOS reports neither a stall nor a failure in mid-stream. */
+const STALL_TIMEOUT_MS = 30 * SECOND_MS
+
+/** Keeps the audio engine and the player store consistent for the current episode. */
+export const createAudioSession = (
+	core: Core,
+	downloads: Downloads,
+	callbacks: SessionCallbacks,
+) => {
+	const {
+		services: { audio, clock },
+		playerStore,
+		preferences,
+	} = core
+	const { loadAudio } = createAudioLoader(core, downloads)
+	const stallTimer = createRestartableTimer(clock, () => recoverFromFailure('playbackFailed'))
+	let phase: 'unloaded' | 'loading' | 'loaded' = 'unloaded'
+	let loadController = new AbortController()
+	let pendingSeekCount = 0
+	let hadFileAtLoad = false
+	let isStream = false
+
+	const hasNewFile = () => {
+		const { episode } = playerStore.getState()
+		return !hadFileAtLoad && !!episode && downloads.getLocalPath(episode.key) !== null
+	}
+
+	/** Status events are ignored from here until the next load completes. */
+	const detachSource = (): void => {
+		loadController.abort()
+		stallTimer.stopTimer()
+		if (phase !== 'unloaded') audio.pausePlayback()
+		phase = 'unloaded'
+	}
+
+	const applyPlayingState = () => {
+		const { isPlaying, speed } = playerStore.getState()
+		audio.setSpeed(speed)
+		if (!isPlaying) return
+		audio.startPlayback()
+		stallTimer.startTimer(STALL_TIMEOUT_MS)
+	}
+
+	const loadEpisode = async (): Promise<void> => {
+		const { episode } = playerStore.getState()
+		if (!episode) return
+		detachSource()
+		phase = 'loading'
+		loadController = new AbortController()
+		hadFileAtLoad = downloads.getLocalPath(episode.key) !== null
+		const { signal } = loadController
+		playerStore.setState({ isBuffering: true, errorCode: null })
+		try {
+			const loaded = await loadAudio(episode, signal)
+			throwIfAborted(signal)
+			isStream = loaded.isStream
+			const { durationSec } = loaded
+			const requestedSec = playerStore.getState().positionSec
+			const startSec = getStartPosition(
+				requestedSec,
+				durationSec,
+				preferences.getPrefs(episode.podcastId),
+			)
+			if (startSec !== requestedSec) callbacks.onStartPosition(startSec)
+			playerStore.setState({ durationSec, positionSec: startSec })
+
+			// The user can seek again while a seek is pending.
+			for (let enginePositionSec = 0; enginePositionSec !== playerStore.getState().positionSec;) {
+				enginePositionSec = playerStore.getState().positionSec
+				await audio.setPosition(enginePositionSec)
+				throwIfAborted(signal)
+			}
+			phase = 'loaded'
+			applyPlayingState()
+			playerStore.setState({ isBuffering: false })
+		} catch (error) {
+			if (signal.aborted) return
+			phase = 'unloaded'
+			recoverFromFailure(getErrorCode(error, 'playbackFailed'))
+		}
+	}
+
+	const pauseAudio = (): void => {
+		stallTimer.stopTimer()
+		playerStore.setState({ isPlaying: false })
+		if (phase === 'loaded') audio.pausePlayback()
+	}
+
+	const recoverFromFailure = (errorCode: ErrorCode): void => {
+		if (hasNewFile()) return void loadEpisode()
+		pauseAudio()
+		playerStore.setState({ isBuffering: false, errorCode })
+	}
+
+	const applyStatus = ({ state, positionSec, durationSec }: AudioStatus) => {
+		const current = playerStore.getState()
+		// After a failure the engine can report position 0; only a remote play command counts.
+		if (current.errorCode && state !== 'playing') return
+		if (state === 'failed') return recoverFromFailure('playbackFailed')
+		if (state === 'buffering') return playerStore.setState({ isBuffering: true })
+		if (state === 'finished') {
+			const isCutOff =
+				isStream &&
+				current.durationSec !== null &&
+				!isPastPlayedThreshold(Math.max(positionSec, current.positionSec), current.durationSec)
+			return isCutOff ? recoverFromFailure('playbackFailed') : callbacks.onEnd()
+		}
+
+		const isPlaying = state === 'playing'
+		if (!isPlaying) stallTimer.stopTimer()
+		else if (positionSec !== current.positionSec || !current.isPlaying)
+			stallTimer.startTimer(STALL_TIMEOUT_MS)
+		playerStore.setState({
+			isPlaying,
+			isBuffering: false,
+			errorCode: null,
+			positionSec,
+			durationSec: durationSec ?? current.durationSec,
+		})
+		callbacks.onStatus()
+	}
+
+	audio.addListener((status) => {
+		if (phase === 'loaded' && pendingSeekCount === 0) applyStatus(status)
+		clock.runDueTimers()
+	})
+
+	return {
+		loadEpisode,
+		detachSource,
+		pauseAudio,
+		hasSource: (): boolean => phase !== 'unloaded' && !playerStore.getState().errorCode,
+		resumeAudio: async (): Promise<void> => {
+			const needsLoad = phase === 'unloaded' || playerStore.getState().errorCode || hasNewFile()
+			playerStore.setState({ isPlaying: true })
+			if (needsLoad) await loadEpisode()
+			else if (phase === 'loaded') applyPlayingState()
+		},
+		setSpeed: (speed: number): void => {
+			playerStore.setState({ speed })
+			if (phase === 'loaded') audio.setSpeed(speed)
+		},
+		setPosition: (positionSec: number): void => {
+			playerStore.setState({ positionSec })
+			if (phase !== 'loaded') return
+			pendingSeekCount++
+			audio
+				.setPosition(positionSec)
+				.finally(() => pendingSeekCount--)
+				.catch(() => recoverFromFailure('playbackFailed'))
+		},
+	}
+}
