@@ -1,7 +1,8 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioStatus as ExpoStatus } from 'expo-audio'
+import { Platform } from 'react-native'
 import { SKIP_BACK_SEC, SKIP_FORWARD_SEC, STATUS_INTERVAL_MS } from '@/constants/playback'
 import { createEmitter } from '@/helpers/emitter'
-import type { AudioEngine, AudioStatus } from './types'
+import type { AudioEngine, AudioSource, AudioStatus } from './types'
 
 type PendingLoad = { resolve: (durationSec: number | null) => void; reject: (error: Error) => void }
 
@@ -10,36 +11,59 @@ const LOCK_SCREEN_OPTIONS = {
 	showSeekForward: true,
 	seekBackwardIntervalSeconds: SKIP_BACK_SEC,
 	seekForwardIntervalSeconds: SKIP_FORWARD_SEC,
+	// iOS otherwise takes a source that is still loading for a live stream, and hides the scrubber.
+	isLiveStream: false,
 }
+
+// On iOS, `medium` selects the time-domain algorithm for speech and `high` the one for music.
+const PITCH_CORRECTION_QUALITY = Platform.OS === 'ios' ? 'medium' : 'high'
 
 const getDurationSec = ({ duration }: ExpoStatus) =>
 	Number.isFinite(duration) && duration > 0 ? duration : null
 
 export const createAudioEngine = (): AudioEngine => {
-	void setAudioModeAsync({
-		shouldPlayInBackground: true,
-		playsInSilentMode: true,
-		interruptionMode: 'doNotMixPersistent',
-	})
 	const player = createAudioPlayer(null, {
 		updateInterval: STATUS_INTERVAL_MS,
 		keepAudioSessionActive: true,
+		// AirPlay receives the audio, and not the source's URL to play by itself.
+		allowsExternalPlayback: false,
 	})
 	const statusChanged = createEmitter<AudioStatus>()
 	let pendingLoad: PendingLoad | null = null
 	let isOnLockScreen = false
+	let isAudioModeSet = false
+
+	// Not at launch, which can be a background refresh: on Android this reroutes a call's audio.
+	const ensureAudioMode = async () => {
+		if (isAudioModeSet) return
+		await setAudioModeAsync({
+			shouldPlayInBackground: true,
+			playsInSilentMode: true,
+			interruptionMode: 'doNotMixPersistent',
+		})
+		isAudioModeSet = true
+	}
 
 	const rejectPendingLoad = (message: string) => {
 		pendingLoad?.reject(new Error(message))
 		pendingLoad = null
 	}
 
-	// `player.playing` is current, whereas `status.playing` can predate the last command.
+	const replaceSource = (source: AudioSource) =>
+		new Promise<number | null>((resolve, reject) => {
+			rejectPendingLoad('Source replaced while loading')
+			pendingLoad = { resolve, reject }
+			player.pause()
+			player.replace(source)
+		})
+
+	// `status` can predate the last command, whereas the player's properties are current. iOS clears
+	// `paused` at the play command, but sets `playing` only once audio has started.
 	const getState = (status: ExpoStatus): AudioStatus['state'] => {
 		if (status.error) return 'failed'
 		if (status.didJustFinish) return 'finished'
-		if (status.isBuffering || !status.isLoaded) return 'buffering'
-		return player.playing ? 'playing' : 'paused'
+		if (status.isBuffering || !status.isLoaded || player.isBuffering) return 'buffering'
+		return player.paused ? 'paused' : 'playing'
 	}
 
 	player.addListener('playbackStatusUpdate', (status) => {
@@ -60,13 +84,10 @@ export const createAudioEngine = (): AudioEngine => {
 	})
 
 	return {
-		loadSource: (source) =>
-			new Promise((resolve, reject) => {
-				rejectPendingLoad('Source replaced while loading')
-				pendingLoad = { resolve, reject }
-				player.pause()
-				player.replace(source)
-			}),
+		loadSource: async (source) => {
+			const [durationSec] = await Promise.all([replaceSource(source), ensureAudioMode()])
+			return durationSec
+		},
 		unloadSource: () => {
 			rejectPendingLoad('Source unloaded while loading')
 			player.pause()
@@ -81,7 +102,7 @@ export const createAudioEngine = (): AudioEngine => {
 		},
 		// Without zero tolerances, iOS seeks to an approximate position.
 		setPosition: (positionSec) => player.seekTo(positionSec, 0, 0),
-		setSpeed: (speed) => player.setPlaybackRate(speed, 'high'),
+		setSpeed: (speed) => player.setPlaybackRate(speed, PITCH_CORRECTION_QUALITY),
 		startPlayback: () => player.play(),
 		pausePlayback: () => player.pause(),
 		addListener: statusChanged.addListener,
