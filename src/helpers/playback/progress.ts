@@ -80,7 +80,7 @@ export const completeProgress = (incoming: Progress, local: Progress): Progress 
 	}
 }
 
-const getDuration = (episode: Episode, progress: Progress): number | null =>
+export const getDuration = (episode: Episode, progress: Progress): number | null =>
 	progress.durationSec ?? episode.durationSec
 
 /** Null unless the episode is started and its duration is known. */

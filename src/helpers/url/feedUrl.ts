@@ -25,6 +25,10 @@ const stripDecoration = (input: string) =>
 
 export const hasHttpScheme = (input: string): boolean => HTTP_SCHEME.test(stripDecoration(input))
 
+/** True for a complete or partial URL, which can be secret and must not reach the directory. */
+export const isUrlLike = (input: string): boolean =>
+	/:\/|:\S*@|\w\.[\w:]+[/?]|^(?:https?|feed):/i.test(input)
+
 /** Normalizes a pasted `input` and separates its credentials. A missing scheme becomes https. */
 export const parseFeedAddress = (input: string): FeedAddress | null => {
 	const text = stripDecoration(input)

@@ -21,7 +21,8 @@ export const library = {
 	selectPodcastHint: 'Its episodes appear here.',
 	find: 'Search my library',
 	findPlaceholder: 'Podcast and episode titles',
-	findHint: 'Find any podcast or episode you have, also offline.',
+	findStart: 'Find it again',
+	findHint: 'Searches the titles of your podcasts and episodes, also offline.',
 	noMatches: 'No matches',
 	resultLimit: 'Showing the first {{count}}.',
 	started: 'Continue',
@@ -80,8 +81,8 @@ export const podcast = {
 export const preferences = {
 	title: 'Preferences',
 	speed: 'Playback speed',
-	skipIntro: 'Skip intro',
-	skipOutro: 'Skip outro',
+	skipIntro: 'Skip intro seconds',
+	skipOutro: 'Skip outro seconds',
 	continuePlaying: 'Keep playing when the queue runs out',
 	autoQueue: 'Add new episodes to the queue',
 	autoDownload: 'Auto-download new episodes',
@@ -92,6 +93,7 @@ export const preferences = {
 }
 
 export const episode = {
+	title: 'Episode',
 	untitled: 'Untitled episode',
 	played: 'Played',
 	timeLeft: '{{duration}} left',

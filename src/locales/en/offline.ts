@@ -10,6 +10,7 @@ export const downloads = {
 		done: 'Downloaded',
 	},
 	ready: 'Ready',
+	notDownloaded: 'Not downloaded',
 	transferred: '{{done}} of {{total}}',
 	waitingForWifi: 'Waiting for Wi-Fi',
 	waitingForConnection: 'Waiting for a connection',
@@ -56,5 +57,4 @@ export const travel = {
 	packEmptyHint: 'Every unplayed episode is already in Travel.',
 	packConfirm_one: 'Add 1 episode',
 	packConfirm_other: 'Add {{count}} episodes',
-	packSummary: '{{duration}} · about {{size}}',
 }

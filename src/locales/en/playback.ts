@@ -12,7 +12,7 @@ export const player = {
 	positionValue: '{{position}} of {{duration}}',
 	jumpedFrom: 'Jumped from {{time}}.',
 	speed: 'Speed',
-	speedHint: 'Lasts for this episode.',
+	speedHint: 'For this episode',
 	keepSpeed: 'Keep {{speed}} for this podcast',
 	sleep: 'Sleep',
 	sleepTimer: 'Sleep timer',
@@ -25,7 +25,7 @@ export const queue = {
 	title: 'Queue',
 	empty: 'Queue is empty.',
 	emptyHint: 'Episodes you add play one after another.',
-	play: 'Play',
+	play: 'Play queue',
 	add: 'Add to queue',
 	remove: 'Remove from queue',
 	moveToEnd: 'Move to end of queue',
@@ -38,7 +38,7 @@ export const queue = {
 
 export const chapters = {
 	title: 'Chapters',
-	hint: 'Unticked chapters are skipped.',
+	hint: 'Unticked chapters are skipped',
 	untitled: 'Chapter {{number}}',
 	current: '{{number}} of {{totalCount}} · {{title}}',
 	include: 'Include {{title}}',
@@ -49,8 +49,8 @@ export const transcript = {
 	title: 'Transcript',
 	search: 'Search transcript',
 	follow: 'Follow the audio',
-	unavailable: "Couldn't load the transcript",
-	tooLarge: 'It is larger than the 5 MB limit.',
+	unavailable: "Couldn't load the transcript.",
+	tooLarge: 'This transcript is larger than the 5 MB limit.',
 }
 
 export const bookmarks = {
@@ -67,7 +67,6 @@ export const bookmarks = {
 }
 
 export const car = {
-	notDownloaded: 'Not downloaded',
 	listFailed: "This list isn't available right now.",
 	playFailed: "This episode can't play right now. Your place is saved.",
 }

@@ -2,8 +2,6 @@ export const onboarding = {
 	title: 'Welcome to Inglenook',
 	message: 'A quiet place to listen. No account, no ads, no tracking.',
 	sortQuestion: 'How should your podcasts be sorted?',
-	search: 'Search for podcasts',
-	skip: 'Go to Library',
 }
 
 export const settings = {

@@ -41,7 +41,7 @@ export const createCarMenu = (
 			subtitle: joinLabels(
 				player.canPlay(episode.key)
 					? formatListeningState(episode, record)
-					: t('car.notDownloaded'),
+					: t('downloads.notDownloaded'),
 				showsPodcast && podcasts.getPodcast(episode.podcastId)?.title,
 			),
 			artworkUri: await artwork.loadUri(episode.podcastId),

@@ -14,6 +14,7 @@ export const isNowPlayingChanged = (state: PlayerState, previous: PlayerState): 
 	state.isPlaying !== previous.isPlaying ||
 	state.isBuffering !== previous.isBuffering ||
 	state.speed !== previous.speed ||
+	state.durationSec !== previous.durationSec ||
 	Math.abs(state.positionSec - previous.positionSec) > MAX_TICK_SEC
 
 export const createNowPlayingSender = (

@@ -1,0 +1,1 @@
+export { PackForTrip as default } from '@/components/Travel/PackForTrip'

@@ -1,0 +1,5 @@
+import { Redirect } from 'expo-router'
+
+const StartRedirect = () => <Redirect href="/library" />
+
+export default StartRedirect

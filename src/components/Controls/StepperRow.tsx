@@ -1,0 +1,81 @@
+import { clamp, round } from 'es-toolkit'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { MAX_SPEED, MIN_SPEED, SPEED_STEP } from '@/constants/playback'
+import { spacing } from '@/constants/tokens'
+import { formatSpeed } from '@/helpers/format'
+import { layoutStyles } from '@/styles'
+import { IconButton } from './IconButton'
+import { Text } from './Text'
+
+type ValueProps = { value: number; onChange: (value: number) => void }
+
+type StepperRowProps = ValueProps & {
+	label: string
+	min: number
+	max: number
+	step: number
+	/** Displays or edits the value. */
+	children: ReactNode
+}
+
+export const StepperRow = ({
+	label,
+	value,
+	min,
+	max,
+	step,
+	onChange,
+	children,
+}: StepperRowProps) => {
+	const { t } = useTranslation()
+	const addToValue = (amount: number) => onChange(round(clamp(value + amount, min, max), 1))
+	return (
+		<View style={styles.row}>
+			<Text style={layoutStyles.shrink}>{label}</Text>
+			<View style={styles.controls}>
+				<IconButton
+					icon="remove"
+					color={value > min ? 'accent' : 'track'}
+					label={t('common.decrease', { label })}
+					onPress={() => addToValue(-step)}
+				/>
+				{typeof children === 'string' ? (
+					<Text aria-live="polite" variant="label" isCentered style={styles.value}>
+						{children}
+					</Text>
+				) : (
+					children
+				)}
+				<IconButton
+					icon="add"
+					color={value < max ? 'accent' : 'track'}
+					label={t('common.increase', { label })}
+					onPress={() => addToValue(step)}
+				/>
+			</View>
+		</View>
+	)
+}
+
+export const SpeedStepperRow = (props: ValueProps) => {
+	const { t } = useTranslation()
+	return (
+		<StepperRow
+			{...props}
+			label={t('preferences.speed')}
+			min={MIN_SPEED}
+			max={MAX_SPEED}
+			step={SPEED_STEP}
+		>
+			{formatSpeed(props.value)}
+		</StepperRow>
+	)
+}
+
+const styles = StyleSheet.create({
+	row: { ...layoutStyles.row, flexWrap: 'wrap', paddingLeft: spacing.lg, padding: spacing.xs },
+	controls: { ...layoutStyles.row, marginLeft: 'auto' },
+	value: { minWidth: 52 },
+})

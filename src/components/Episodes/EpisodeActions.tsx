@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { spacing } from '@/constants/tokens'
+import { layoutStyles } from '@/styles'
+import type { Episode } from '@/types/episode'
+import { ActionButton } from './ActionButton'
+import { PlayButton } from './PlayButton'
+import { useDownloadAction, useQueueAction, useTravelAction } from './useEpisodeActions'
+
+type EpisodeActionsProps = { episode: Episode; children?: ReactNode }
+
+/** Play, Download, Add to queue and Add to Travel, then `children`. */
+export const EpisodeActions = ({ episode, children }: EpisodeActionsProps) => (
+	<View style={styles.row}>
+		<PlayButton episode={episode} />
+		<View style={styles.icons}>
+			<ActionButton action={useDownloadAction(episode.key)} />
+			<ActionButton action={useQueueAction(episode.key)} />
+			<ActionButton action={useTravelAction(episode.key)} />
+			{children}
+		</View>
+	</View>
+)
+
+const styles = StyleSheet.create({
+	row: { ...layoutStyles.row, flexWrap: 'wrap', paddingBottom: spacing.xs },
+	icons: { flexDirection: 'row', marginLeft: 'auto', marginRight: -10 },
+})

@@ -1,0 +1,58 @@
+import { useCallback, type ReactElement } from 'react'
+import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist'
+import { layoutStyles } from '@/styles'
+import type { EpisodeKey } from '@/types/episode'
+import { BottomSpacer } from '../Shell/ScreenList'
+import { ReorderableRow, type ListActions } from './ReorderableRow'
+
+type ReorderableListProps = ListActions & {
+	keys: EpisodeKey[]
+	header: ReactElement
+	emptyState: ReactElement
+}
+
+const getItemKey = (key: EpisodeKey) => key
+
+/** The list of the Queue and of Travel: drag to reorder, swipe to remove. */
+export const ReorderableList = ({
+	keys,
+	header,
+	emptyState,
+	onMove,
+	onRemove,
+	showsDownload,
+}: ReorderableListProps) => {
+	const renderItem = useCallback(
+		({ item, getIndex, drag, isActive }: RenderItemParams<EpisodeKey>) => (
+			<ReorderableRow
+				episodeKey={item}
+				index={getIndex() ?? 0}
+				rowCount={keys.length}
+				isDragging={isActive}
+				startDrag={drag}
+				onMove={onMove}
+				onRemove={onRemove}
+				showsDownload={showsDownload}
+			/>
+		),
+		[keys, onMove, onRemove, showsDownload],
+	)
+
+	return (
+		<DraggableFlatList
+			data={keys}
+			keyExtractor={getItemKey}
+			renderItem={renderItem}
+			onDragEnd={({ data, from, to }) => from !== to && data[to] && onMove(data[to], to)}
+			ListHeaderComponent={keys.length > 0 ? header : undefined}
+			ListEmptyComponent={emptyState}
+			ListFooterComponent={BottomSpacer}
+			activationDistance={20}
+			initialNumToRender={10}
+			maxToRenderPerBatch={3}
+			windowSize={5}
+			containerStyle={layoutStyles.fill}
+			style={layoutStyles.fill}
+		/>
+	)
+}

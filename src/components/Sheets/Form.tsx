@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useTask } from '@/hooks/useAsync'
+import { useSheet } from '@/hooks/useSheet'
+import { Button, ButtonRow } from '../Controls/Button'
+import { Text } from '../Controls/Text'
+
+type FormProps = {
+	message?: string
+	submitLabel: string
+	/** The sheet closes when this succeeds, unless it resolves with false. */
+	onSubmit: () => unknown
+	children?: ReactNode
+}
+
+/** The body of a sheet that asks before acting, with optional fields as `children`. */
+export const Form = ({ message, submitLabel, onSubmit, children }: FormProps) => {
+	const { t } = useTranslation()
+	const { closeSheet } = useSheet()
+	const { isRunning, errorCode, runTask } = useTask()
+
+	const submitForm = async () => {
+		if ((await onSubmit()) !== false) closeSheet()
+	}
+
+	return (
+		<>
+			{message && <Text color="quiet">{message}</Text>}
+			{children}
+			{errorCode && (
+				<Text role="alert" variant="detail" color="accent">
+					{t(errorCode === 'unauthorized' ? 'login.rejected' : `errors.${errorCode}`)}
+				</Text>
+			)}
+			<ButtonRow>
+				<Button label={t('common.cancel')} onPress={closeSheet} />
+				<Button
+					isPrimary
+					label={submitLabel}
+					isBusy={isRunning}
+					onPress={() => runTask(submitForm())}
+				/>
+			</ButtonRow>
+		</>
+	)
+}

@@ -1,0 +1,60 @@
+import { useSegments } from 'expo-router'
+import { useContext, useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useStore } from 'zustand'
+import { sizes, spacing } from '@/constants/tokens'
+import { useApp } from '@/hooks/useApp'
+import { BottomBarsContext } from '@/hooks/useLayout'
+import { IsSheetOpenContext } from '@/hooks/useSheet'
+import { Banner } from '../Controls/Banner'
+
+/** The transient notice, and the warning that stays while writes are failing. */
+export const Notices = () => {
+	const { t } = useTranslation()
+	const { notices, database } = useApp()
+	const insets = useSafeAreaInsets()
+	const notice = useStore(notices.store, (state) => state.notice)
+	const hasWriteError = useStore(database.store, (state) => state.hasWriteError)
+	const bottomBars = useContext(BottomBarsContext)
+	const isSheetOpen = useContext(IsSheetOpenContext)
+	const areTabsInFront = useSegments()[0] === '(tabs)' && !isSheetOpen
+
+	useEffect(() => {
+		if (notice) AccessibilityInfo.announceForAccessibility(notice.text)
+	}, [notice])
+
+	const position = areTabsInFront ? { bottom: bottomBars.height } : { top: insets.top }
+	return (
+		<View style={[styles.container, position]}>
+			{hasWriteError && (
+				<Banner
+					isFloating
+					icon="warning"
+					text={t('common.saveFailed')}
+					actions={[{ label: t('common.retry'), onPress: database.flushWrites }]}
+				/>
+			)}
+			{notice && (
+				<Banner
+					isFloating
+					text={notice.text}
+					actions={[{ label: notice.actionLabel, onPress: notices.runNoticeAction }]}
+				/>
+			)}
+		</View>
+	)
+}
+
+const styles = StyleSheet.create({
+	container: {
+		position: 'absolute',
+		alignSelf: 'center',
+		width: '100%',
+		maxWidth: sizes.maxSheet,
+		gap: spacing.sm,
+		padding: spacing.sm,
+		pointerEvents: 'box-none',
+	},
+})

@@ -1,0 +1,33 @@
+import { useEffect, useMemo } from 'react'
+import { useStore } from 'zustand'
+import { sortPodcasts } from '@/helpers/library/sortPodcasts'
+import type { Podcast } from '@/types/podcast'
+import { useApp, useSetting } from './useApp'
+
+/** A stored podcast, or one that is being previewed. */
+export const usePodcast = (podcastId: string): Podcast | undefined => {
+	const { podcasts } = useApp()
+	useStore(podcasts.previewStore, () => podcasts.getPreview(podcastId))
+	return useStore(podcasts.store, () => podcasts.getPodcast(podcastId))
+}
+
+export const useSortedPodcasts = (): Podcast[] => {
+	const { podcasts, services } = useApp()
+	const rows = useStore(podcasts.store, (state) => state.rows)
+	const sortMode = useSetting('sortMode')
+	return useMemo(() => {
+		const subscribed = [...rows.values()].filter(({ isSubscribed }) => isSubscribed)
+		return sortPodcasts(subscribed, sortMode, services.clock.getTime())
+	}, [rows, sortMode, services])
+}
+
+/** The artwork file of a stored podcast, or the remote artwork of a preview. */
+export const useArtworkUri = (podcast: Podcast | undefined): string | null => {
+	const { artwork } = useApp()
+	const { id, artworkPath, artworkUrl = null, isSubscribed } = podcast ?? {}
+	const uri = useStore(artwork.store, (uris) => uris[artworkPath ?? ''])
+	useEffect(() => {
+		if (id && artworkPath) void artwork.loadUri(id)
+	}, [artwork, id, artworkPath])
+	return uri ?? (isSubscribed || artworkPath ? null : artworkUrl)
+}
