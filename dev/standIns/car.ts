@@ -1,0 +1,3 @@
+import { createCarSimulator } from '../carSimulator'
+
+export const carSimulator = createCarSimulator()
