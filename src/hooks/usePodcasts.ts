@@ -1,4 +1,5 @@
 import { useEffect, useMemo } from 'react'
+import type { ImageURISource } from 'react-native'
 import { useStore } from 'zustand'
 import { sortPodcasts } from '@/helpers/library/sortPodcasts'
 import type { Podcast } from '@/types/podcast'
@@ -19,6 +20,15 @@ export const useSortedPodcasts = (): Podcast[] => {
 		const subscribed = [...rows.values()].filter(({ isSubscribed }) => isSubscribed)
 		return sortPodcasts(subscribed, sortMode, services.clock.getTime())
 	}, [rows, sortMode, services])
+}
+
+/** A remote image is requested with the app's user agent instead of the platform's. */
+export const useImageSource = (uri: string | null): ImageURISource | null => {
+	const { http } = useApp().services
+	return useMemo(() => {
+		if (uri?.startsWith('http')) return { uri, headers: http.getBaseHeaders(uri) }
+		return uri ? { uri } : null
+	}, [http, uri])
 }
 
 /** The artwork file of a stored podcast, or the remote artwork of a preview. */

@@ -1,7 +1,9 @@
+import { createStore } from 'zustand/vanilla'
 import { createEmitter } from '@/helpers/emitter'
 import { t } from '@/locales'
 import type { Services } from '@/service'
 import type { Episode, EpisodeKey } from '@/types/episode'
+import type { ErrorCode } from '@/types/errors'
 import { createDatabase } from './database'
 import { createDevice } from './device'
 import { createEpisodes } from './episodes'
@@ -39,6 +41,10 @@ export const createCore = (services: Services) => {
 		progress: createProgress(database, podcasts, titleIndex),
 		references: createReferences(),
 		playerStore: createPlayerStore(),
+		launchStore: createStore<{ isReady: boolean; errorCode: ErrorCode | null }>(() => ({
+			isReady: false,
+			errorCode: null,
+		})),
 		/** Listeners run synchronously, so their writes join the emitter's batch. */
 		events: {
 			/** Unplayed episodes that a refresh found, newest first, without any back catalogue. */

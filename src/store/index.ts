@@ -1,8 +1,7 @@
-import { createStore } from 'zustand/vanilla'
+import { once } from 'es-toolkit'
 import { coalesceCalls } from '@/helpers/async'
 import { getErrorCode } from '@/helpers/errors'
 import type { Services } from '@/service'
-import type { ErrorCode } from '@/types/errors'
 import { createArtwork } from './artwork'
 import { createAttachments } from './attachments'
 import { createBackgroundRefresh } from './backgroundRefresh'
@@ -95,7 +94,6 @@ const startBackgroundWork = (stores: Stores) => {
 	stores.backgroundRefresh.startRegistration()
 	stores.backup.startCopies()
 	stores.sync.startSync()
-	stores.car.startListening()
 	notices.reportFailure(stores.artwork.startUpdates())
 	notices.reportFailure(library.pruneUnsubscribed())
 	device.store.subscribe(refreshStaleFeeds)
@@ -105,21 +103,20 @@ const startBackgroundWork = (stores: Stores) => {
 /** The whole app without its screens: the car and background refresh run on this object alone. */
 export const createApp = (services: Services) => {
 	const stores = createStores(services)
-	const launchStore = createStore<{ isReady: boolean; errorCode: ErrorCode | null }>(() => ({
-		isReady: false,
-		errorCode: null,
-	}))
+	const { launchStore } = stores
+	const startCar = once(stores.car.startListening)
 
 	/** Loads the library and starts the app's work. After a failure it can be called again. */
 	const launchApp = coalesceCalls(async () => {
 		if (launchStore.getState().isReady) return
 		try {
 			await loadStores(stores)
+			startBackgroundWork(stores)
+			launchStore.setState({ isReady: true, errorCode: null })
 		} catch (error) {
-			return launchStore.setState({ errorCode: getErrorCode(error, 'storageReadFailed') })
+			launchStore.setState({ errorCode: getErrorCode(error, 'storageReadFailed') })
 		}
-		startBackgroundWork(stores)
-		launchStore.setState({ isReady: true, errorCode: null })
+		startCar()
 	})
 
 	services.backgroundTask.setHandler(async () => {
@@ -127,7 +124,7 @@ export const createApp = (services: Services) => {
 		if (launchStore.getState().isReady) await stores.backgroundRefresh.runRefresh()
 	})
 
-	return { ...stores, launchStore, launchApp }
+	return { ...stores, launchApp }
 }
 
 export type App = ReturnType<typeof createApp>

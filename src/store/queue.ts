@@ -19,6 +19,7 @@ export const createQueue = (core: Core) => {
 		/** Inserts `key` after the episode in the player, or first if that is not queued. */
 		addAsNext: (key: EpisodeKey): void => {
 			const currentKey = playerStore.getState().episode?.key
+			if (key === currentKey && list.hasEpisode(key)) return
 			const currentIndex = difference(list.listKeys(), [key]).findIndex(
 				(other) => other === currentKey,
 			)

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
 import { radius } from '@/constants/tokens'
 import { usePalette } from '@/hooks/usePalette'
-import { useArtworkUri, usePodcast } from '@/hooks/usePodcasts'
+import { useArtworkUri, useImageSource, usePodcast } from '@/hooks/usePodcasts'
 import { layoutStyles } from '@/styles'
 import { Icon } from './Icon'
 
@@ -13,6 +13,7 @@ type ArtworkProps = { uri: string | null; size?: number }
 
 export const Artwork = ({ uri, size }: ArtworkProps) => {
 	const palette = usePalette()
+	const source = useImageSource(uri)
 	const [failedUri, setFailedUri] = useState<string | null>(null)
 	const borderRadius = size && size <= MAX_SMALL_SIZE ? radius.small : radius.large
 	return (
@@ -24,9 +25,9 @@ export const Artwork = ({ uri, size }: ArtworkProps) => {
 				{ width: size ?? '100%', borderRadius, backgroundColor: palette.accentTint },
 			]}
 		>
-			{uri && uri !== failedUri ? (
+			{source && uri !== failedUri ? (
 				<Image
-					source={{ uri }}
+					source={source}
 					resizeMethod="resize"
 					fadeDuration={0}
 					onError={() => setFailedUri(uri)}

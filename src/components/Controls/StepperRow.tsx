@@ -33,7 +33,7 @@ export const StepperRow = ({
 	const addToValue = (amount: number) => onChange(round(clamp(value + amount, min, max), 1))
 	return (
 		<View style={styles.row}>
-			<Text style={layoutStyles.shrink}>{label}</Text>
+			<Text style={styles.label}>{label}</Text>
 			<View style={styles.controls}>
 				<IconButton
 					icon="remove"
@@ -76,6 +76,7 @@ export const SpeedStepperRow = (props: ValueProps) => {
 
 const styles = StyleSheet.create({
 	row: { ...layoutStyles.row, flexWrap: 'wrap', paddingLeft: spacing.lg, padding: spacing.xs },
+	label: { flexGrow: 1, flexBasis: 110, paddingVertical: spacing.xs },
 	controls: { ...layoutStyles.row, marginLeft: 'auto' },
 	value: { minWidth: 52 },
 })

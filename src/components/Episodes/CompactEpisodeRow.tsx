@@ -40,7 +40,7 @@ export const RowMenuButton = ({ onPress }: RowMenuButtonProps) => {
 
 type CompactEpisodeRowProps = Partial<Omit<MediaRowProps, 'children'>> & {
 	episodeKey: EpisodeKey
-	/** Listed first in the row's menu, and offered as accessibility actions. */
+	/** Listed first in the row's menu. */
 	menuItems?: MenuItem[]
 	/** Replaces the menu button. */
 	renderButtons?: (openMenu: () => void) => ReactNode
@@ -80,10 +80,7 @@ export const CompactEpisodeRow = ({
 			isHighlighted={useIsInPlayer(episodeKey)}
 			onPress={() => notices.reportFailure(player.playEpisode(episodeKey))}
 			onLongPress={openMenu}
-			accessibilityActions={menuItems.map(({ label }) => ({ name: label, label }))}
-			onAccessibilityAction={({ nativeEvent }) =>
-				menuItems.find(({ label }) => label === nativeEvent.actionName)?.onSelect()
-			}
+
 			{...rowProps}
 		>
 			{renderButtons ? renderButtons(openMenu) : <RowMenuButton onPress={openMenu} />}

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { spacing } from '@/constants/tokens'
 import { layoutStyles } from '@/styles'
@@ -7,17 +6,16 @@ import { ActionButton } from './ActionButton'
 import { PlayButton } from './PlayButton'
 import { useDownloadAction, useQueueAction, useTravelAction } from './useEpisodeActions'
 
-type EpisodeActionsProps = { episode: Episode; children?: ReactNode }
+type EpisodeActionsProps = { episode: Episode }
 
-/** Play, Download, Add to queue and Add to Travel, then `children`. */
-export const EpisodeActions = ({ episode, children }: EpisodeActionsProps) => (
+/** Play, Download, Add to queue and Add to Travel. */
+export const EpisodeActions = ({ episode }: EpisodeActionsProps) => (
 	<View style={styles.row}>
 		<PlayButton episode={episode} />
 		<View style={styles.icons}>
 			<ActionButton action={useDownloadAction(episode.key)} />
 			<ActionButton action={useQueueAction(episode.key)} />
 			<ActionButton action={useTravelAction(episode.key)} />
-			{children}
 		</View>
 	</View>
 )

@@ -52,14 +52,13 @@ export const EpisodeDetail = ({ episode }: EpisodeDetailProps) => {
 						)}
 					</Text>
 				</View>
+				<RowMenuButton onPress={() => openSheet(title, <EpisodeMenu episodeKey={key} />)} />
 			</View>
 			<View style={styles.heading}>
 				<Text role="heading" variant="title" selectable>
 					{title}
 				</Text>
-				<EpisodeActions episode={episode}>
-					<RowMenuButton onPress={() => openSheet(title, <EpisodeMenu episodeKey={key} />)} />
-				</EpisodeActions>
+				<EpisodeActions episode={episode} />
 				{hasDownload && <DownloadStatus episodeKey={key} />}
 				{tailPositionSec !== null && (
 					<Button

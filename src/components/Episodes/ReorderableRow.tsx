@@ -64,8 +64,11 @@ export const ReorderableRow = (props: ReorderableRowProps) => {
 			label: t('common.moveDown'),
 			onSelect: () => onMove(episodeKey, index + 1),
 		},
-		{ icon: 'trash', label: t('common.remove'), onSelect: () => onRemove(episodeKey) },
 	])
+	const actions = [
+		...menuItems,
+		{ label: t('common.remove'), onSelect: () => onRemove(episodeKey) },
+	]
 
 	return (
 		<Swipeable
@@ -80,6 +83,10 @@ export const ReorderableRow = (props: ReorderableRowProps) => {
 			<CompactEpisodeRow
 				episodeKey={episodeKey}
 				menuItems={menuItems}
+				accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+				onAccessibilityAction={({ nativeEvent }) =>
+					actions.find(({ label }) => label === nativeEvent.actionName)?.onSelect()
+				}
 				detail={showsDownload ? <DownloadStatus episodeKey={episodeKey} /> : undefined}
 				onPress={() => !isSwiping.current && notices.reportFailure(player.playEpisode(episodeKey))}
 				renderButtons={(openMenu) => (

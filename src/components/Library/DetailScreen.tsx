@@ -1,8 +1,14 @@
+import { useNavigation, useRoute } from 'expo-router'
 import { useLayout } from '@/hooks/useLayout'
 import { Screen, type ScreenProps } from '../Shell/Screen'
 
-/** A screen opened from the Library. It needs no Back button while the Library is beside it. */
-export const DetailScreen = (props: ScreenProps) => {
+/** A screen in the Library's stack. Back is omitted if it would lead to the Library beside it. */
+export const DetailScreen = (props: Omit<ScreenProps, 'hasBackButton'>) => {
 	const { hasTwoPanes } = useLayout()
-	return <Screen {...props} hasBackButton={props.hasBackButton || !hasTwoPanes} />
+	const { key } = useRoute()
+	const stackIndex =
+		useNavigation()
+			.getState()
+			?.routes.findIndex((route) => route.key === key) ?? 0
+	return <Screen {...props} hasBackButton={!hasTwoPanes || stackIndex > 1} />
 }

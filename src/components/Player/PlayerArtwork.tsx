@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler'
 import type { SharedValue } from 'react-native-reanimated'
 import { spacing } from '@/constants/tokens'
 import { useMeasuredSize } from '@/hooks/useLayout'
-import { useArtworkUri, usePodcast } from '@/hooks/usePodcasts'
+import { useArtworkUri, useImageSource, usePodcast } from '@/hooks/usePodcasts'
 import { layoutStyles } from '@/styles'
 import { PodcastArtwork } from '../Controls/Artwork'
 import { useDismissGesture } from './useSwipeToDismiss'
@@ -15,12 +15,12 @@ const SHADE_COLORS = ['rgba(12, 12, 14, 0.7)', 'rgba(12, 12, 14, 0.86)'] as cons
 type PlayerBackdropProps = { podcastId: string }
 
 export const PlayerBackdrop = ({ podcastId }: PlayerBackdropProps) => {
-	const uri = useArtworkUri(usePodcast(podcastId))
+	const source = useImageSource(useArtworkUri(usePodcast(podcastId)))
 	return (
 		<View aria-hidden style={styles.backdrop}>
-			{uri && (
+			{source && (
 				<Image
-					source={{ uri }}
+					source={source}
 					resizeMethod="resize"
 					blurRadius={60}
 					style={styles.blurredArtwork}

@@ -65,14 +65,14 @@ export const SkipButton = ({ direction, size }: SkipButtonProps) => {
 			onPress={isBack ? player.skipBack : player.skipForward}
 			style={layoutStyles.center}
 		>
-			<View style={[{ marginTop: -size * 0.12 }, isBack && styles.mirrored]}>
+			<View style={[{ marginTop: -size * 0.2 }, isBack && styles.mirrored]}>
 				<Icon name="refresh-outline" size={size} />
 			</View>
 			<Text
 				aria-hidden
 				variant="smallLabel"
 				allowFontScaling={false}
-				style={[styles.seconds, { fontSize: size * 0.27 }]}
+				style={[styles.seconds, { fontSize: size * 0.26 }]}
 			>
 				{isBack ? SKIP_BACK_SEC : SKIP_FORWARD_SEC}
 			</Text>

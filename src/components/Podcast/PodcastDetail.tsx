@@ -42,7 +42,6 @@ export const PodcastDetail = ({ podcast }: PodcastDetailProps) => {
 
 	return (
 		<DetailScreen
-			hasBackButton={!podcast.isSubscribed}
 			actions={
 				<>
 					<IconButton

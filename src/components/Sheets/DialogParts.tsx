@@ -6,6 +6,8 @@ import { layoutStyles } from '@/styles'
 import { IconButton } from '../Controls/IconButton'
 import { Text } from '../Controls/Text'
 
+export const DIALOG_HEADER_HEIGHT = 76
+
 type ScrimProps = { onPress?: () => void }
 
 /** Hidden from assistive technology, which uses the dialog's Close button. */
@@ -37,4 +39,6 @@ export const DialogHeader = ({ title, onClose }: DialogHeaderProps) => {
 	)
 }
 
-const styles = StyleSheet.create({ header: { minHeight: 76, paddingVertical: spacing.lg } })
+const styles = StyleSheet.create({
+	header: { minHeight: DIALOG_HEADER_HEIGHT, paddingVertical: spacing.lg },
+})

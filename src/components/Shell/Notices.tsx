@@ -9,6 +9,7 @@ import { useApp } from '@/hooks/useApp'
 import { BottomBarsContext } from '@/hooks/useLayout'
 import { IsSheetOpenContext } from '@/hooks/useSheet'
 import { Banner } from '../Controls/Banner'
+import { DIALOG_HEADER_HEIGHT } from '../Sheets/DialogParts'
 
 /** The transient notice, and the warning that stays while writes are failing. */
 export const Notices = () => {
@@ -25,7 +26,10 @@ export const Notices = () => {
 		if (notice) AccessibilityInfo.announceForAccessibility(notice.text)
 	}, [notice])
 
-	const position = areTabsInFront ? { bottom: bottomBars.height } : { top: insets.top }
+	// Elsewhere the controls are at the bottom, and the Close button is at the very top.
+	const position = areTabsInFront
+		? { bottom: bottomBars.height }
+		: { top: insets.top + DIALOG_HEADER_HEIGHT }
 	return (
 		<View style={[styles.container, position]}>
 			{hasWriteError && (

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient'
 import { router, usePathname } from 'expo-router'
 import type { BottomTabBarProps } from 'expo-router/js-tabs'
 import { useContext } from 'react'
@@ -5,6 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { sizes } from '@/constants/tokens'
 import { BottomBarsContext, useLayout } from '@/hooks/useLayout'
+import { usePalette } from '@/hooks/usePalette'
 import { MiniBar } from '../Player/MiniBar'
 import { Sidebar } from './Sidebar'
 import { TabBar, type TabItem } from './TabBar'
@@ -20,6 +22,7 @@ export const TABS = [
 /** The tab bar or the sidebar, by window width, and the mini bar. */
 export const TabNavigation = ({ state, emitter, navigateToTab, insets }: BottomTabBarProps) => {
 	const { t } = useTranslation()
+	const palette = usePalette()
 	const { hasSidebar } = useLayout()
 	const bottomBars = useContext(BottomBarsContext)
 	const isSearchSelected = usePathname() === '/library/search' && hasSidebar
@@ -56,6 +59,11 @@ export const TabNavigation = ({ state, emitter, navigateToTab, insets }: BottomT
 					},
 				]}
 			>
+				<LinearGradient
+					colors={[`${palette.page}00`, palette.page]}
+					locations={[0, 0.5]}
+					style={styles.fade}
+				/>
 				<MiniBar />
 				{!hasSidebar && <TabBar items={tabItems} />}
 			</View>
@@ -64,6 +72,7 @@ export const TabNavigation = ({ state, emitter, navigateToTab, insets }: BottomT
 }
 
 const styles = StyleSheet.create({
+	fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 	bottomBars: {
 		position: 'absolute',
 		left: 0,

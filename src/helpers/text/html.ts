@@ -1,4 +1,4 @@
-import { decodeHTML } from 'entities/decode'
+import { decodeHTMLAttribute } from 'entities/decode'
 
 const TAG_NAMES = (
 	'a abbr article aside audio b big blockquote body br button caption center cite code dd del ' +
@@ -43,12 +43,13 @@ const replaceTags = (html: string): string => {
 /** Converts `markup` to plain text with its paragraph, line and list breaks. */
 export const convertHtmlToText = (markup: string): string => {
 	const isDoubleEscaped = !markup.includes('<') && ESCAPED_TAG.test(markup)
-	const html = (isDoubleEscaped ? decodeHTML(markup) : markup)
+	const html = (isDoubleEscaped ? decodeHTMLAttribute(markup) : markup)
 		.replace(HIDDEN_CONTENT, '')
 		.replace(/\r\n?/g, '\n')
 	// Source newlines are significant only in text that has no line break tags.
 	const unwrappedHtml = LINE_BREAK_TAG.test(html) ? html.replaceAll('\n', ' ') : html
-	return decodeHTML(replaceTags(unwrappedHtml))
+	// Attribute mode leaves "&copy=2" in a URL undecoded.
+	return decodeHTMLAttribute(replaceTags(unwrappedHtml))
 		.replace(/[^\S\n]+/g, ' ')
 		.replace(/ ?\n ?/g, '\n')
 		.replace(/\n{3,}/g, '\n\n')

@@ -53,9 +53,12 @@ export const createBoundedFetch =
 		})
 		try {
 			const isBodyNeeded = body && options.maxBytes > 0 && status >= 200 && status < 204
-			if (!isBodyNeeded) return new Response(null, { status, headers })
-			assertWithinLimit(Number(headers.get('content-length')), options.maxBytes)
-			return new Response(await readBody(body, options), { status, headers })
+			if (isBodyNeeded) assertWithinLimit(Number(headers.get('content-length')), options.maxBytes)
+			const buffer = isBodyNeeded ? await readBody(body, options) : new ArrayBuffer(0)
+			// React Native's `Response` copies a buffer, and reads an empty body through a native Blob.
+			return Object.assign(new Response(null, { status, headers }), {
+				arrayBuffer: async () => buffer,
+			})
 		} finally {
 			controller.abort()
 		}

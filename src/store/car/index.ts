@@ -102,6 +102,7 @@ export const createCar = (core: Core, dependencies: CarDependencies) => {
 		startListening: (): void => {
 			for (const { store } of [queue, travel, downloads, podcasts, preferences, device])
 				store.subscribe(updateLists)
+			core.launchStore.subscribe(updateLists)
 			settings.store.subscribe(
 				(state, previous) => state.sortMode !== previous.sortMode && updateLists(),
 			)

@@ -31,7 +31,7 @@ export const createCarMenu = (
 	core: Core,
 	{ library, queue, travel, player, artwork }: CarDependencies,
 ) => {
-	const { podcasts, episodes, progress } = core
+	const { podcasts, episodes, progress, launchStore } = core
 
 	const createEpisodeRow = async (episode: Episode, showsPodcast: boolean): Promise<CarRow> => {
 		const record = progress.getProgress(episode.key)
@@ -85,6 +85,7 @@ export const createCarMenu = (
 	}
 
 	const listRows = async (listId: string, maxRowCount: number): Promise<CarRow[]> => {
+		if (!launchStore.getState().isReady) throw new Error('The library is not loaded')
 		if (listId === 'queue') return listEpisodeRows(queue.listKeys().slice(0, maxRowCount))
 		if (listId === 'travel') return listTravelRows(maxRowCount)
 		if (listId === 'library')

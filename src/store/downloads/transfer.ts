@@ -121,7 +121,10 @@ export const createTransfer = (core: Core, records: DownloadRecords) => {
 			return await downloadFromUrl(episode, firstUrl, signal)
 		} catch (error) {
 			throwIfAborted(signal)
-			if (!fallbackUrl || getErrorCode(error) === 'diskFull') throw error
+			// The fallback is a measuring host, so it is not used if `firstUrl` delivered any audio.
+			const errorCode = getErrorCode(error)
+			const hasReceivedAudio = key in records.progressStore.getState() && errorCode !== 'notAudio'
+			if (!fallbackUrl || hasReceivedAudio || errorCode === 'diskFull') throw error
 			return downloadFromUrl(episode, fallbackUrl, signal)
 		}
 	}

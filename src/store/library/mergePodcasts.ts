@@ -68,7 +68,15 @@ export const createPodcastMerger = (core: Core) => {
 		return local.id
 	}
 
-	return { mergeDuplicates, mergeSubscription }
+	/** An unsubscribed record of the new URL was a duplicate, so it does not unsubscribe `podcast`. */
+	const mergeAfterMove = async (podcast: Podcast): Promise<void> => {
+		for (const { id, isSubscribed } of podcasts.listMatches(podcast)) {
+			if (!isSubscribed) podcasts.updatePodcast(id, { updatedAt: 0 })
+		}
+		await mergeDuplicates(podcast)
+	}
+
+	return { mergeAfterMove, mergeSubscription }
 }
 
 export type PodcastMerger = ReturnType<typeof createPodcastMerger>

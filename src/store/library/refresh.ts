@@ -13,7 +13,9 @@ import type { PodcastMerger } from './mergePodcasts'
 import { requireFeedAddress } from './resolveAddress'
 import { createFeedStorer } from './storeFeed'
 
-export const createRefresher = (core: Core, { mergeDuplicates }: PodcastMerger) => {
+const CONNECTION_ERRORS = ['timeout', 'unreachable']
+
+export const createRefresher = (core: Core, { mergeAfterMove }: PodcastMerger) => {
 	const {
 		services: { clock },
 		device,
@@ -45,7 +47,7 @@ export const createRefresher = (core: Core, { mergeDuplicates }: PodcastMerger) 
 		if (result.feed)
 			await storeFeed(previous.id, result.feed, { shouldRemoveUnlisted, getUpdatedPodcast })
 		else podcasts.savePodcast(updated)
-		if (updated.feedUrl !== previous.feedUrl) await mergeDuplicates(updated)
+		if (updated.feedUrl !== previous.feedUrl) await mergeAfterMove(updated)
 	}
 
 	/** A failure is stored in `fetchError` and rethrown. */
@@ -53,6 +55,7 @@ export const createRefresher = (core: Core, { mergeDuplicates }: PodcastMerger) 
 		runExclusive(podcastId, async () => {
 			const podcast = podcasts.getStoredPodcast(podcastId)
 			if (!podcast?.isSubscribed) return
+			const deviceState = device.store.getState()
 			try {
 				const login = await logins.getLogin(podcastId)
 				const result = await fetchFeed(podcast, {
@@ -62,8 +65,11 @@ export const createRefresher = (core: Core, { mergeDuplicates }: PodcastMerger) 
 				if (result) await storeResult(podcast, result, isFull)
 				if (result?.feed?.isTruncated) throw new AppError('feedTruncated', 'Feed has no end tag')
 			} catch (error) {
-				if (device.isOnline())
-					podcasts.updatePodcast(podcastId, { fetchError: getErrorCode(error, 'feedUnreadable') })
+				const fetchError = getErrorCode(error, 'feedUnreadable')
+				// A connection that ends on a network change, or on suspension, is not the feed's fault.
+				const wasInterrupted =
+					deviceState !== device.store.getState() && CONNECTION_ERRORS.includes(fetchError)
+				if (device.isOnline() && !wasInterrupted) podcasts.updatePodcast(podcastId, { fetchError })
 				throw error
 			}
 		})

@@ -82,6 +82,11 @@ export const createPlayerPersistence = (core: Core) => {
 		}
 	})
 	device.backgrounded.addListener(saveChangedPosition)
+	// Subscribing makes the episode of a preview storable.
+	podcasts.subscriptionChanged.addListener(() => {
+		savePlayer()
+		saveChangedPosition()
+	})
 	references.addHolder({
 		listKeys: () => {
 			const { episode } = playerStore.getState()

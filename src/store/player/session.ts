@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@/constants/time'
 import { throwIfAborted } from '@/helpers/async'
 import { getErrorCode } from '@/helpers/errors'
-import { getStartPosition } from '@/helpers/playback/bounds'
+import { getStartPosition, isInLastSecond } from '@/helpers/playback/bounds'
 import { isPastPlayedThreshold } from '@/helpers/playback/progress'
 import type { AudioStatus } from '@/service/audio/types'
 import { createRestartableTimer } from '@/service/clock'
@@ -31,6 +31,7 @@ export const createAudioSession = (
 		services: { audio, clock },
 		playerStore,
 		preferences,
+		progress,
 	} = core
 	const { loadAudio } = createAudioLoader(core, downloads)
 	const stallTimer = createRestartableTimer(clock, () => recoverFromFailure('playbackFailed'))
@@ -39,6 +40,7 @@ export const createAudioSession = (
 	let pendingSeekCount = 0
 	let hadFileAtLoad = false
 	let isStream = false
+	let hasStatusSinceLoad = false
 
 	const hasNewFile = () => {
 		const { episode } = playerStore.getState()
@@ -76,6 +78,11 @@ export const createAudioSession = (
 			isStream = loaded.isStream
 			const { durationSec } = loaded
 			const requestedSec = playerStore.getState().positionSec
+			if (requestedSec > 0 && isInLastSecond(requestedSec, durationSec)) {
+				if (progress.getProgress(episode.key).played) return callbacks.onEnd()
+				// The host can serve a short notice in place of the episode, which must not finish it.
+				throw new Error(`positionSec ${requestedSec} is past durationSec ${durationSec}`)
+			}
 			const startSec = getStartPosition(
 				requestedSec,
 				durationSec,
@@ -91,10 +98,13 @@ export const createAudioSession = (
 				throwIfAborted(signal)
 			}
 			phase = 'loaded'
+			hasStatusSinceLoad = false
 			applyPlayingState()
 			playerStore.setState({ isBuffering: false })
 		} catch (error) {
 			if (signal.aborted) return
+			// Otherwise a lock screen command could play the source from 0 while statuses are ignored.
+			audio.unloadSource()
 			phase = 'unloaded'
 			recoverFromFailure(getErrorCode(error, 'playbackFailed'))
 		}
@@ -116,6 +126,9 @@ export const createAudioSession = (
 		const current = playerStore.getState()
 		// After a failure the engine can report position 0; only a remote play command counts.
 		if (current.errorCode && state !== 'playing') return
+		// A finish that precedes every other status belongs to the previous source.
+		if (state === 'finished' && !hasStatusSinceLoad) return
+		hasStatusSinceLoad = true
 		if (state === 'failed') return recoverFromFailure('playbackFailed')
 		if (state === 'buffering') return playerStore.setState({ isBuffering: true })
 		if (state === 'finished') {

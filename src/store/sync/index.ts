@@ -59,19 +59,17 @@ export const createSync = (core: Core, library: Library) => {
 		try {
 			await checkAccount()
 			if (!engine || !settings.getSettings().syncEnabled || !store.getState().isSignedIn) return
-			store.setState({ isSyncing: true })
+			store.setState({ isSyncing: true, errorCode: null })
 			const { hasUnreadableValue } = await engine.runSync(shouldUpload)
 			// iCloud accepts writes while offline and uploads them later.
-			if (!device.isOnline())
-				return store.setState({ isSyncing: false, errorCode: 'cloudUnreachable' })
+			if (!device.isOnline()) return store.setState({ errorCode: 'cloudUnreachable' })
 			settings.updateSettings({ lastSyncAt: formatIsoDate(clock.getTime()) })
-			store.setState({
-				isSyncing: false,
-				errorCode: hasUnreadableValue ? 'cloudValueUnreadable' : null,
-			})
-			void library.refreshUnfetched()
+			if (hasUnreadableValue) store.setState({ errorCode: 'cloudValueUnreadable' })
 		} catch (error) {
-			store.setState({ isSyncing: false, errorCode: getErrorCode(error, 'cloudUnreachable') })
+			store.setState({ errorCode: getErrorCode(error, 'cloudUnreachable') })
+		} finally {
+			if (store.getState().isSyncing) void library.refreshUnfetched()
+			store.setState({ isSyncing: false })
 		}
 	})
 

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises'
 import { expect, type Locator, type Page } from '@playwright/test'
 import { TEST_LOGIN } from '../../../dev/testLogin'
 import type { Environment } from './environment'
@@ -79,6 +80,7 @@ export const createDriver = async (
 	}
 
 	const launchApp = async () => {
+		await page.evaluate(() => globalThis.inglenook?.app.database.flushWrites())
 		await page.goto(`${appUrl}/?device=${deviceName}`)
 		await expect(root.getByRole('heading').first()).toBeVisible()
 	}
@@ -106,8 +108,21 @@ export const createDriver = async (
 		readLibraryTitles: () => readTitles(root.getByTestId('podcast-tile').and(frontElements)),
 		setConditions: (changes: Partial<ReturnType<typeof inglenook.conditions.getState>>) =>
 			page.evaluate((values) => inglenook.conditions.setState(values), changes),
+		openDevPanel: async () => {
+			await page.getByRole('button', { name: 'Dev panel' }).click()
+			return page.locator('#dev-panel')
+		},
+		waitForPosition: (positionSec: number, toleranceSec = 5) =>
+			expect
+				.poll(async () => Math.abs((await readAudio()).currentTime - positionSec), {
+					intervals: [50],
+				})
+				.toBeLessThanOrEqual(toleranceSec),
+		saveExport: async (buttonName: string) => {
+			const [download] = await Promise.all([page.waitForEvent('download'), pressButton(buttonName)])
+			return readFile(await download.path(), 'utf8')
+		},
 		listAudioFiles: () => page.evaluate(() => inglenook.app.services.files.listFiles('audio')),
-		waitForWrites: () => page.evaluate(() => inglenook.app.database.flushWrites()),
 
 		dismissNotice: () =>
 			page.evaluate(() => inglenook.app.notices.store.setState({ notice: null })),
@@ -133,6 +148,16 @@ export const createDriver = async (
 		selectMenuItem: async (menuName: string, itemName: string, scope?: Locator) => {
 			await pressButton(menuName, scope)
 			await pressButton(itemName)
+		},
+		downloadEpisode: async (title: string) => {
+			await pressButton('Download', getRow(title))
+			await expect(getButton('Delete download', getRow(title))).toBeVisible()
+		},
+		markPlayed: async (title: string) => {
+			await getRow(title).getByTestId('title').click()
+			for (const name of ['Episode menu', 'Mark as played']) await pressButton(name)
+			await expect(getText('Marked as played.')).toBeVisible()
+			await pressButton('Close')
 		},
 		playEpisode: async (title: string) => {
 			await pressButton(new RegExp(`^Play ${title},`))

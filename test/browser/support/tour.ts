@@ -44,7 +44,7 @@ const tourLibrary = async (app: Driver, visitScreen: VisitScreen) => {
 		['no-artwork', 'Parish'],
 	] as const) {
 		await app.root.getByRole('searchbox').fill(title)
-		await app.pressButton(new RegExp(`^${title}`))
+		await app.pressButton(new RegExp(`^${title}`), app.root.getByTestId('row'))
 		await visitScreen(`podcast-${name}`)
 		await app.page.goBack()
 	}
