@@ -3,11 +3,12 @@ import { useWindowDimensions, type LayoutChangeEvent } from 'react-native'
 import { noop } from 'es-toolkit'
 import { breakpoints } from '@/constants/tokens'
 
+type BottomBars = { height: number; setHeight: (height: number) => void }
+
+export const NO_BOTTOM_BARS: BottomBars = { height: 0, setHeight: noop }
+
 /** The height of the mini bar and tab bar, which scrolling content must clear. */
-export const BottomBarsContext = createContext<{
-	height: number
-	setHeight: (height: number) => void
-}>({ height: 0, setHeight: noop })
+export const BottomBarsContext = createContext(NO_BOTTOM_BARS)
 
 export const useLayout = () => {
 	const { width } = useWindowDimensions()

@@ -27,15 +27,18 @@ export const createFakeClock = (startTime = START_TIME) => {
 			if (timer.deadline <= time && timers.delete(timer)) timer.callback()
 	}
 
+	const setAlarm = (deadline, callback) => {
+		const timer = { deadline, callback }
+		timers.add(timer)
+		if (deadline <= time) trackTask(setImmediate().then(() => timers.delete(timer) && callback()))
+		return () => timers.delete(timer)
+	}
+
 	return {
 		getTime: () => time,
 		runDueTimers,
-		setTimer: (delayMs, callback) => {
-			const timer = { deadline: time + delayMs, callback }
-			timers.add(timer)
-			if (delayMs === 0) trackTask(setImmediate().then(() => timers.delete(timer) && callback()))
-			return () => timers.delete(timer)
-		},
+		setAlarm,
+		setTimer: (delayMs, callback) => setAlarm(time + delayMs, callback),
 		/** Moves the time without running timers, as in an Android app in the background. */
 		skipTime: (durationMs) => (time += durationMs),
 		advanceTime: async (durationMs) => {

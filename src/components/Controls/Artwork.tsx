@@ -4,6 +4,7 @@ import { radius } from '@/constants/tokens'
 import { usePalette } from '@/hooks/usePalette'
 import { useArtworkUri, useImageSource, usePodcast } from '@/hooks/usePodcasts'
 import { layoutStyles } from '@/styles'
+import loadingImage from '../../../assets/adaptive-icon.png'
 import { Icon } from './Icon'
 
 const MAX_SMALL_SIZE = 64
@@ -28,6 +29,7 @@ export const Artwork = ({ uri, size }: ArtworkProps) => {
 			{source && uri !== failedUri ? (
 				<Image
 					source={source}
+					defaultSource={source.headers ? loadingImage : undefined}
 					resizeMethod="resize"
 					fadeDuration={0}
 					onError={() => setFailedUri(uri)}

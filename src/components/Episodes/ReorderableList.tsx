@@ -1,8 +1,8 @@
-import { useCallback, type ReactElement } from 'react'
+import { useCallback, useContext, type ReactElement } from 'react'
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist'
+import { BottomBarsContext } from '@/hooks/useLayout'
 import { layoutStyles } from '@/styles'
 import type { EpisodeKey } from '@/types/episode'
-import { BottomSpacer } from '../Shell/ScreenList'
 import { ReorderableRow, type ListActions } from './ReorderableRow'
 
 type ReorderableListProps = ListActions & {
@@ -22,6 +22,7 @@ export const ReorderableList = ({
 	onRemove,
 	showsDownload,
 }: ReorderableListProps) => {
+	const bottomBars = useContext(BottomBarsContext)
 	const renderItem = useCallback(
 		({ item, getIndex, drag, isActive }: RenderItemParams<EpisodeKey>) => (
 			<ReorderableRow
@@ -46,12 +47,13 @@ export const ReorderableList = ({
 			onDragEnd={({ data, from, to }) => from !== to && data[to] && onMove(data[to], to)}
 			ListHeaderComponent={keys.length > 0 ? header : undefined}
 			ListEmptyComponent={emptyState}
-			ListFooterComponent={BottomSpacer}
+
 			activationDistance={20}
 			initialNumToRender={10}
 			maxToRenderPerBatch={3}
 			windowSize={5}
-			containerStyle={layoutStyles.fill}
+			// The list ends above the bottom bars, so that a drag can reach its edge and scroll it.
+			containerStyle={[layoutStyles.fill, { marginBottom: bottomBars.height }]}
 			style={layoutStyles.fill}
 		/>
 	)

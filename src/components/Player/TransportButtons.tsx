@@ -63,7 +63,7 @@ export const SkipButton = ({ direction, size }: SkipButtonProps) => {
 		<Touchable
 			aria-label={t(isBack ? 'player.skipBack' : 'player.skipForward')}
 			onPress={isBack ? player.skipBack : player.skipForward}
-			style={layoutStyles.center}
+			style={[layoutStyles.center, { paddingTop: size * 0.1 }]}
 		>
 			<View style={[{ marginTop: -size * 0.2 }, isBack && styles.mirrored]}>
 				<Icon name="refresh-outline" size={size} />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { radius, spacing } from '@/constants/tokens'
-import { useLayout } from '@/hooks/useLayout'
+import { BottomBarsContext, NO_BOTTOM_BARS, useLayout } from '@/hooks/useLayout'
 import { usePalette } from '@/hooks/usePalette'
 import { layoutStyles } from '@/styles'
 import { DialogHeader, Scrim } from '../Sheets/DialogParts'
@@ -64,7 +64,7 @@ export const ModalScreen = ({
 			>
 				<DialogHeader title={title} onClose={onClose} />
 				{hasOwnScrolling ? (
-					children
+					<BottomBarsContext value={NO_BOTTOM_BARS}>{children}</BottomBarsContext>
 				) : (
 					<ScrollView tabIndex={0} contentContainerStyle={styles.content}>
 						{children}

@@ -103,7 +103,6 @@ export const PackForTrip = () => {
 						/>
 					)
 				}
-				ListFooterComponent={null}
 			/>
 		</ModalScreen>
 	)

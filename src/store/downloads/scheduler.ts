@@ -129,7 +129,7 @@ export const createScheduler = (core: Core, records: DownloadRecords, attachment
 		const deadlines = downloads
 			.map(({ deleteAtMs, retryAtMs }) => deleteAtMs ?? retryAtMs ?? 0)
 			.filter((deadlineMs) => deadlineMs > nowMs)
-		if (deadlines.length > 0) deadlineTimer.startTimer(Math.min(...deadlines) - nowMs)
+		if (deadlines.length > 0) deadlineTimer.startAlarm(Math.min(...deadlines))
 	}
 
 	return {

@@ -12,10 +12,10 @@ export const createSleepTimer = ({ services: { clock }, settings }: Core, onExpi
 	})
 
 	const setSleepTimer = (mode: SleepTimerMode): void => {
-		const delayMs = typeof mode === 'number' ? mode * MINUTE_MS : null
-		if (delayMs === null) timer.stopTimer()
-		else timer.startTimer(delayMs)
-		sleepStore.setState({ deadlineMs: delayMs && clock.getTime() + delayMs })
+		const deadlineMs = typeof mode === 'number' ? clock.getTime() + mode * MINUTE_MS : null
+		if (deadlineMs === null) timer.stopTimer()
+		else timer.startAlarm(deadlineMs)
+		sleepStore.setState({ deadlineMs })
 		settings.updateSettings({ sleepTimer: mode })
 	}
 

@@ -22,10 +22,10 @@ export const createDriver = async (
 ) => {
 	await page.addInitScript(AUDIO_PROBE)
 	const root = page.locator('#root')
-	const frontElements = page.locator(':visible:not([aria-hidden=true] *)')
+	const frontElements = page.locator(':visible:not([aria-hidden=true] *, [inert] *)')
 
 	const getButton = (name: Name, scope: Locator = root) =>
-		scope.getByRole('button', { name, exact: true })
+		scope.getByRole('button', { name, exact: true }).and(frontElements)
 	const pressButton = (name: Name, scope?: Locator) => getButton(name, scope).click()
 	const getText = (text: Name) => root.getByText(text, { exact: true }).and(frontElements)
 	const listRows = () => root.getByTestId('row').and(frontElements)
@@ -173,11 +173,11 @@ export const createDriver = async (
 				(element) => element.getBoundingClientRect().toJSON() as DOMRect,
 			)
 			await page.mouse.down()
-			await page.mouse.move(box.x + box.width / 4, box.y + box.height / 2, { steps: 3 })
+			await page.mouse.move(box.x + box.width / 4, box.y + box.height / 2, { steps: 12 })
 			await page.mouse.move(
-				box.x + box.width * Math.min(1.03, positionSec / durationSec),
+				box.x + box.width * Math.min(1.2, positionSec / durationSec),
 				box.y + box.height / 2,
-				{ steps: 3 },
+				{ steps: 12 },
 			)
 			await page.mouse.up()
 		},

@@ -21,7 +21,7 @@ export const enlargeText = async (page: Page): Promise<void> => {
 /** The visible texts that extend past the window, or past an ancestor that cannot scroll to them. */
 export const listClippedTexts = (page: Page): Promise<string[]> =>
 	page
-		.locator('#root [dir]:visible:not([aria-hidden=true], [aria-hidden=true] *)')
+		.locator('#root [dir]:visible:not([aria-hidden=true], [aria-hidden=true] *, [inert] *)')
 		.evaluateAll((elements) =>
 			elements
 				.filter((element) => {

@@ -33,8 +33,10 @@ const ACTIONS = {
 		app.retention.deleteDownloads([key])
 	),
 	play: ({ app }, key) => app.player.canPlay(key) && app.playUntil(key, 60),
-	finish: ({ app, releasedKeys }, key) =>
-		app.player.canPlay(key) && (releasedKeys.add(key), app.playUntil(key, 1800)),
+	finish: ({ app, releasedKeys }) => {
+		releasedKeys.add(app.player.store.getState().episode?.key)
+		app.player.seekToPosition(1800)
+	},
 	publish: (run) =>
 		run.app.device.isOnline() && run.app.refreshFeed('a', range(++run.episodeCount)),
 	changeHost: ({ app }, _key, value) =>
@@ -133,6 +135,6 @@ test('downloads keep their invariants through random actions, network changes an
 					.filter(({ state }) => state === 'queued' || state === 'downloading'),
 			).toEqual([])
 		}),
-		{ seed: 3, numRuns: 60, endOnFailure: true, timeout: 5000 },
+		{ seed: 3, numRuns: 100, endOnFailure: true },
 	)
 })

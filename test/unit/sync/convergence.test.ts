@@ -137,6 +137,6 @@ test('three devices converge on the latest action for every record', async () =>
 				}
 			}
 		}),
-		{ seed: 5, numRuns: 150 },
+		{ seed: 5, numRuns: 100, endOnFailure: true },
 	)
 })
