@@ -3,6 +3,7 @@ const MEGABYTE = 1024 * 1024
 export const MAX_DOCUMENT_BYTES = 50 * MEGABYTE
 export const MAX_ATTACHMENT_BYTES = 5 * MEGABYTE
 export const MAX_ARTWORK_BYTES = 20 * MEGABYTE
+export const FEED_SLICE_BYTES = 16 * 1024
 export const MAX_FEED_EPISODES = 20_000
 export const MAX_IMPORT_PODCASTS = 5000
 export const MAX_REDIRECTS = 20

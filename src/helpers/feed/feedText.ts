@@ -2,6 +2,7 @@ import { maxBy } from 'es-toolkit'
 import { convertHtmlToText } from '../text/html'
 import { unwrapCdata } from '../xml/elementRanges'
 import { decodeEntities } from '../xml/parseXml'
+import type { Children } from './indexChildren'
 
 const MAX_TITLE_LENGTH = 1000
 const MAX_NOTES_LENGTH = 200_000
@@ -14,8 +15,8 @@ export const cleanTitle = (text: string): string => {
 }
 
 /** Returns the longest raw content among `names`: the others are usually excerpts of it. */
-export const selectNotesXml = (rawContent: Record<string, string>, names: string[]): string => {
-	const candidates = names.map((name) => rawContent[name] ?? '')
+export const selectNotesXml = (children: Children, names: string[]): string => {
+	const candidates = names.map(children.getRawContent)
 	return (maxBy(candidates, (content) => content.length) ?? '').slice(0, MAX_NOTES_LENGTH)
 }
 

@@ -1,4 +1,5 @@
-import type { NormalizeName } from './filterElements'
+/** Maps an element name to the name with its namespace's conventional prefix. */
+export type NormalizeName = (name: string) => string
 
 const CONVENTIONAL_PREFIXES: [RegExp, string][] = [
 	[/itunes\.com\/dtds\/podcast/i, 'itunes:'],

@@ -1,22 +1,14 @@
 import type { Feed } from '@/types/feed'
 import { convertHtmlToText } from '../text/html'
 import { resolveHttpUrl } from '../url/httpUrl'
-import { findChild, getAttribute, getChildText, parseXml } from '../xml/parseXml'
+import { getAttribute, getChildText } from '../xml/parseXml'
 import { cleanTitle, decodeNotesXml, selectNotesXml } from './feedText'
-import { filterElements, type ElementFilter, type NormalizeName } from './filterElements'
+import { indexChildren } from './indexChildren'
+import type { NormalizeName } from './namespaces'
 
 const MAX_DESCRIPTION_LENGTH = 4000
 const CHANNEL_START_TAG = /<(?:channel|(?:\w+:)?feed)(?:\s[^<>]*)?>/i
-const AUTHOR_NAMES = ['itunes:author', 'dc:creator']
 const DESCRIPTION_NAMES = ['description', 'itunes:summary', 'subtitle', 'itunes:subtitle']
-const CHANNEL_FILTER: ElementFilter = {
-	parsedNames: new Set([
-		...AUTHOR_NAMES,
-		...['title', 'author', 'itunes:new-feed-url'],
-		...['itunes:image', 'image', 'media:thumbnail', 'logo', 'icon'],
-	]),
-	rawNames: new Set(DESCRIPTION_NAMES),
-}
 
 /** Reads the podcast's own fields from `outerXml`, the feed without its items. */
 export const parseChannel = (
@@ -25,26 +17,28 @@ export const parseChannel = (
 	baseUrl?: string,
 ): Omit<Feed, 'episodes' | 'isTruncated'> => {
 	const startTag = CHANNEL_START_TAG.exec(outerXml)
-	const content = startTag ? outerXml.slice(startTag.index + startTag[0].length) : ''
-	const { xml, rawContent } = filterElements(content, CHANNEL_FILTER, normalizeName)
-	const [channel] = parseXml(`<channel>${xml}</channel>`)
+	const channel = indexChildren(
+		startTag ? outerXml.slice(startTag.index + startTag[0].length) : '',
+		normalizeName,
+	)
+	const parseFirst = (name: string) => channel.parseElements(name)[0]
 
 	const artworkUrl =
-		getAttribute(findChild(channel, 'itunes:image'), 'href') ||
-		getChildText(findChild(channel, 'image'), 'url') ||
-		getAttribute(findChild(channel, 'media:thumbnail'), 'url') ||
-		getChildText(channel, 'itunes:image', 'logo', 'icon')
+		getAttribute(parseFirst('itunes:image'), 'href') ||
+		getChildText(parseFirst('image'), 'url') ||
+		getAttribute(parseFirst('media:thumbnail'), 'url') ||
+		channel.getText(['itunes:image', 'logo', 'icon'])
 	const author =
-		getChildText(channel, ...AUTHOR_NAMES) ||
-		getChildText(findChild(channel, 'author'), 'name') ||
-		getChildText(channel, 'author')
-	const descriptionHtml = decodeNotesXml(selectNotesXml(rawContent, DESCRIPTION_NAMES))
+		channel.getText(['itunes:author', 'dc:creator']) ||
+		getChildText(parseFirst('author'), 'name') ||
+		channel.getText(['author'])
+	const descriptionHtml = decodeNotesXml(selectNotesXml(channel, DESCRIPTION_NAMES))
 
 	return {
-		title: cleanTitle(getChildText(channel, 'title')),
+		title: cleanTitle(channel.getText(['title'])),
 		author: cleanTitle(author),
 		description: convertHtmlToText(descriptionHtml).slice(0, MAX_DESCRIPTION_LENGTH),
 		artworkUrl: resolveHttpUrl(artworkUrl, baseUrl),
-		newFeedUrl: resolveHttpUrl(getChildText(channel, 'itunes:new-feed-url')),
+		newFeedUrl: resolveHttpUrl(channel.getText(['itunes:new-feed-url'])),
 	}
 }

@@ -1,5 +1,6 @@
 import { resolveHttpUrl } from '../url/httpUrl'
-import { getAttribute, listChildren, type XmlElement } from '../xml/parseXml'
+import { getAttribute, type XmlElement } from '../xml/parseXml'
+import type { Children } from './indexChildren'
 
 export type Enclosure = { element: XmlElement; url: string; type: string; isAudio: boolean }
 
@@ -21,16 +22,18 @@ const selectPlayable = (elements: XmlElement[], baseUrl?: string): Enclosure | n
 	return enclosures.find((enclosure) => enclosure?.isAudio) ?? enclosures.find(Boolean) ?? null
 }
 
-const isEnclosure = (element: XmlElement) =>
-	element.name === 'enclosure' ||
-	(element.name === 'link' && getAttribute(element, 'rel').toLowerCase() === 'enclosure')
+const listEnclosureLinks = (item: Children) =>
+	item
+		.parseElements('link')
+		.filter((link) => getAttribute(link, 'rel').toLowerCase() === 'enclosure')
 
-const listMediaContent = (item: XmlElement) =>
-	[item, ...listChildren(item, 'media:group')].flatMap((parent) =>
-		listChildren(parent, 'media:content'),
-	)
+const listMediaContent = (item: Children) => [
+	...item.parseElements('media:content'),
+	...item.parseElements('media:group').flatMap(({ children }) => children),
+]
 
 /** Prefers audio to video, and an enclosure to `media:content`. */
-export const selectEnclosure = (item: XmlElement, baseUrl?: string): Enclosure | null =>
-	selectPlayable(item.children.filter(isEnclosure), baseUrl) ??
+export const selectEnclosure = (item: Children, baseUrl?: string): Enclosure | null =>
+	selectPlayable(item.parseElements('enclosure'), baseUrl) ??
+	selectPlayable(listEnclosureLinks(item), baseUrl) ??
 	selectPlayable(listMediaContent(item), baseUrl)

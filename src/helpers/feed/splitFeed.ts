@@ -3,13 +3,13 @@ import { findElementEnd, findStartTag } from '../xml/elementRanges'
 const ITEM_NAMES = new Set(['item', 'entry', 'atom:entry'])
 
 /** Separates a feed that arrives in text chunks into its items and the text around them. */
-export const createFeedSplitter = () => {
+export const createFeedSplitter = (onItem: (content: string) => void) => {
 	const outerParts: string[] = []
 	let buffer = ''
 	let nextScanLength = 0
 
-	const extractItems = (isLastChunk: boolean): string[] => {
-		const items: string[] = []
+	/** Removes the complete items from `buffer`; returns the offset of an incomplete one, if any. */
+	const extractItems = (): number | undefined => {
 		let consumedOffset = 0
 		let startTag = findStartTag(buffer, 0)
 		while (startTag) {
@@ -17,27 +17,28 @@ export const createFeedSplitter = () => {
 			if (item === null) break
 			if (item) {
 				outerParts.push(buffer.slice(consumedOffset, item.start))
-				items.push(buffer.slice(item.contentStart, item.contentEnd))
+				onItem(buffer.slice(item.contentStart, item.contentEnd))
 				consumedOffset = item.end
 			}
 			startTag = findStartTag(buffer, item?.end ?? startTag.contentStart)
 		}
-		// An item that is still open in the last chunk is truncated and is discarded.
-		buffer = buffer.slice(consumedOffset, isLastChunk ? startTag?.start : undefined)
-		return items
+		buffer = buffer.slice(consumedOffset)
+		return startTag ? startTag.start - consumedOffset : undefined
 	}
 
 	return {
-		/** Returns the content of each item that `chunk` completes. */
-		appendChunk: (chunk: string, isLastChunk: boolean): string[] => {
+		appendChunk: (chunk: string): void => {
 			buffer += chunk
-			if (buffer.length < nextScanLength && !isLastChunk) return []
-			const items = extractItems(isLastChunk)
+			if (buffer.length < nextScanLength) return
+			extractItems()
 			// Rescanning only after the buffer doubles keeps the total time linear.
 			nextScanLength = buffer.length * 2
-			return items
 		},
-		getOuterXml: (): string => outerParts.join('') + buffer,
-		getTrailingXml: (): string => buffer,
+		/** Discards a truncated last item. `trailingXml` is the text after the last complete one. */
+		endInput: () => {
+			const truncatedItemOffset = extractItems()
+			const trailingXml = buffer.slice(0, truncatedItemOffset)
+			return { trailingXml, outerXml: outerParts.join('') + trailingXml }
+		},
 	}
 }

@@ -54,12 +54,6 @@ export const parseXml = (xml: string): XmlElement[] =>
 export const decodeEntities = (text: string): string =>
 	text.includes('&') ? decodeHTMLStrict(text) : text
 
-export const findChild = (element: XmlElement | undefined, name: string) =>
-	element?.children.find((child) => child.name === name)
-
-export const listChildren = (element: XmlElement, name: string) =>
-	element.children.filter((child) => child.name === name)
-
 /** Returns the attribute with the lower-case `name`, matched case-insensitively, or ''. */
 export const getAttribute = (element: XmlElement | undefined, name: string): string => {
 	if (!element) return ''
@@ -69,11 +63,5 @@ export const getAttribute = (element: XmlElement | undefined, name: string): str
 	return key ? decodeEntities(attributes[key] ?? '').trim() : ''
 }
 
-/** Returns the first non-empty text among the children with `names`, in the order of `names`. */
-export const getChildText = (element: XmlElement | undefined, ...names: string[]): string => {
-	for (const name of names) {
-		const match = element?.children.find((child) => child.name === name && child.rawText.trim())
-		if (match) return decodeEntities(match.rawText).trim()
-	}
-	return ''
-}
+export const getChildText = (element: XmlElement | undefined, name: string): string =>
+	decodeEntities(element?.children.find((child) => child.name === name)?.rawText ?? '').trim()
