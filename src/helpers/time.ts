@@ -1,3 +1,5 @@
+import { compareStrings } from './text/compare'
+
 export const formatIsoDate = (timeMs: number): string => new Date(timeMs).toISOString()
 
 /** The lowest valid `updatedAt`, for imported records that carry no timestamp. */
@@ -7,10 +9,5 @@ export const OLDEST_TIMESTAMP = 1
 export const getNextTimestamp = (previousMs: number, nowMs: number): number =>
 	Math.max(previousMs + 1, nowMs)
 
-export const compareIsoDates = (first: string | null, second: string | null): number => {
-	if (first === second) return 0
-	return (first ?? '') < (second ?? '') ? -1 : 1
-}
-
 export const findLatestDate = (dates: (string | null)[]): string | null =>
-	dates.reduce((latest, date) => (compareIsoDates(date, latest) > 0 ? date : latest), null)
+	dates.reduce((latest, date) => (compareStrings(date, latest) > 0 ? date : latest), null)

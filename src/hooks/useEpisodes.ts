@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react'
+import { startTransition, useCallback, useEffect, useState } from 'react'
 import { useStore } from 'zustand'
 import { getPodcastId } from '@/helpers/episodeKey'
 import type { EpisodeScan } from '@/store/listening/librarySearch'
@@ -6,6 +6,8 @@ import type { Episode, EpisodeKey } from '@/types/episode'
 import type { Progress } from '@/types/progress'
 import { useApp, usePlayerState } from './useApp'
 import { useAsyncValue } from './useAsync'
+
+const PRELOADED_ROW_COUNT = 15
 
 const useEpisodesRevision = (podcastId: string) =>
 	useStore(useApp().episodes.store, ({ revisions }) => revisions[podcastId])
@@ -50,15 +52,20 @@ export const useIsInPlayer = (key: EpisodeKey): boolean =>
 
 /** The results of the memoized `runScan` so far. Earlier results stay until new ones arrive. */
 export const useEpisodeScan = (runScan: EpisodeScan, isEnabled = true) => {
-	const { notices } = useApp()
+	const { notices, episodes, progress } = useApp()
 	const [result, setResult] = useState({ runScan, keys: [] as EpisodeKey[], isComplete: false })
 	useEffect(() => {
 		if (!isEnabled) return
 		const controller = new AbortController()
-		notices.reportFailure(
-			runScan((keys, isComplete) => setResult({ runScan, keys, isComplete }), controller.signal),
-		)
+		// Loading the first rows beforehand lets the list lay them out once, in an interruptible render.
+		const showResults = async (keys: EpisodeKey[], isComplete: boolean) => {
+			const firstKeys = keys.slice(0, PRELOADED_ROW_COUNT)
+			await Promise.all([episodes.loadEpisodes(firstKeys), progress.loadForEpisodes(firstKeys)])
+			if (!controller.signal.aborted)
+				startTransition(() => setResult({ runScan, keys, isComplete }))
+		}
+		notices.reportFailure(runScan(showResults, controller.signal))
 		return () => controller.abort()
-	}, [runScan, isEnabled, notices])
+	}, [runScan, isEnabled, notices, episodes, progress])
 	return { keys: result.keys, isComplete: result.isComplete && result.runScan === runScan }
 }

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react'
+import { useDeferredValue, useEffect, useMemo } from 'react'
 import type { ImageURISource } from 'react-native'
 import { useStore } from 'zustand'
 import { sortPodcasts } from '@/helpers/library/sortPodcasts'
@@ -14,7 +14,7 @@ export const usePodcast = (podcastId: string): Podcast | undefined => {
 
 export const useSortedPodcasts = (): Podcast[] => {
 	const { podcasts, services } = useApp()
-	const rows = useStore(podcasts.store, (state) => state.rows)
+	const rows = useDeferredValue(useStore(podcasts.store, (state) => state.rows))
 	const sortMode = useSetting('sortMode')
 	return useMemo(() => {
 		const subscribed = [...rows.values()].filter(({ isSubscribed }) => isSubscribed)

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons'
+import { memo } from 'react'
 import type { Palette } from '@/constants/tokens'
 import { usePalette } from '@/hooks/usePalette'
 
@@ -6,7 +7,9 @@ export type IconName = keyof typeof Ionicons.glyphMap
 
 type IconProps = { name: IconName; size?: number; color?: keyof Palette }
 
-export const Icon = ({ name, size = 22, color = 'text' }: IconProps) => {
+const ThemedIcon = ({ name, size = 22, color = 'text' }: IconProps) => {
 	const palette = usePalette()
 	return <Ionicons aria-hidden name={name} size={size} color={palette[color]} />
 }
+
+export const Icon = memo(ThemedIcon)

@@ -1,11 +1,12 @@
 import { router } from 'expo-router'
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
 import { spacing } from '@/constants/tokens'
 import { formatDay } from '@/helpers/format'
 import { getEffectiveDate } from '@/helpers/library/sortEpisodes'
 import { useApp } from '@/hooks/useApp'
-import { useIsInPlayer, useProgress } from '@/hooks/useEpisodes'
+import { useIsInPlayer } from '@/hooks/useEpisodes'
 import { useSheet } from '@/hooks/useSheet'
 import { layoutStyles } from '@/styles'
 import type { Episode } from '@/types/episode'
@@ -18,9 +19,9 @@ import { EpisodeMenu } from './EpisodeMenu'
 type EpisodeRowProps = { episode: Episode }
 
 const Row = ({ episode }: EpisodeRowProps) => {
-	const { clock } = useApp().services
+	const { services, progress } = useApp()
 	const { openSheet } = useSheet()
-	const { played } = useProgress(episode.key)
+	const played = useStore(progress.store, () => progress.getProgress(episode.key).played)
 	const isInPlayer = useIsInPlayer(episode.key)
 	const idleColor = played ? 'quiet' : 'text'
 
@@ -32,7 +33,7 @@ const Row = ({ episode }: EpisodeRowProps) => {
 				style={styles.texts}
 			>
 				<Text variant="caption" color="quiet">
-					{formatDay(getEffectiveDate(episode), clock.getTime())}
+					{formatDay(getEffectiveDate(episode), services.clock.getTime())}
 				</Text>
 				<Text
 					testID="title"

@@ -28,7 +28,7 @@ export const ReorderableList = ({
 			<ReorderableRow
 				episodeKey={item}
 				index={getIndex() ?? 0}
-				rowCount={keys.length}
+				isLast={item === keys.at(-1)}
 				isDragging={isActive}
 				startDrag={drag}
 				onMove={onMove}
@@ -50,8 +50,9 @@ export const ReorderableList = ({
 
 			activationDistance={20}
 			initialNumToRender={10}
-			maxToRenderPerBatch={3}
-			windowSize={5}
+			maxToRenderPerBatch={1}
+			updateCellsBatchingPeriod={10}
+			windowSize={3}
 			// The list ends above the bottom bars, so that a drag can reach its edge and scroll it.
 			containerStyle={[layoutStyles.fill, { marginBottom: bottomBars.height }]}
 			style={layoutStyles.fill}

@@ -1,4 +1,5 @@
 import { useGlobalSearchParams } from 'expo-router'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useStore } from 'zustand'
@@ -7,6 +8,7 @@ import { useApp } from '@/hooks/useApp'
 import { useReportedTask } from '@/hooks/useAsync'
 import { useLayout } from '@/hooks/useLayout'
 import { useSortedPodcasts } from '@/hooks/usePodcasts'
+import type { Podcast } from '@/types/podcast'
 import { OfflineBanner } from '../Controls/Banner'
 import { Button } from '../Controls/Button'
 import { EmptyState } from '../Controls/EmptyState'
@@ -68,9 +70,10 @@ const EmptyLibrary = () => {
 	)
 }
 
-export const PodcastGrid = () => {
+type GridProps = { podcasts: Podcast[] }
+
+const Grid = ({ podcasts }: GridProps) => {
 	const { library } = useApp()
-	const podcasts = useSortedPodcasts()
 	const columnCount = useColumnCount()
 	const { hasTwoPanes } = useLayout()
 	const { id: selectedId } = useGlobalSearchParams<{ id?: string }>()
@@ -92,6 +95,10 @@ export const PodcastGrid = () => {
 		/>
 	)
 }
+
+const MemoizedGrid = memo(Grid)
+
+export const PodcastGrid = () => <MemoizedGrid podcasts={useSortedPodcasts()} />
 
 const styles = StyleSheet.create({
 	grid: { paddingHorizontal: spacing.margin - TILE_PADDING },

@@ -2,7 +2,8 @@ import { MINUTE_MS, SECOND_MS } from '@/constants/time'
 import type { Download } from '@/types/download'
 import type { EpisodeKey } from '@/types/episode'
 import type { ErrorCode } from '@/types/errors'
-import { compareIsoDates, formatIsoDate } from '../time'
+import { compareStrings } from '../text/compare'
+import { formatIsoDate } from '../time'
 
 const RETRY_DELAYS_MS = [10 * SECOND_MS, 60 * SECOND_MS, 5 * MINUTE_MS]
 
@@ -55,4 +56,4 @@ export const getFailureFields = (
 /** Travel and manual downloads precede automatic ones; otherwise the oldest request is first. */
 export const comparePriority = (first: Download, second: Download): number =>
 	Number(first.source === 'auto') - Number(second.source === 'auto') ||
-	compareIsoDates(first.createdAt, second.createdAt)
+	compareStrings(first.createdAt, second.createdAt)

@@ -1,9 +1,14 @@
+import { memoize } from 'es-toolkit'
 import { DAY_MS } from '@/constants/time'
 import type { Podcast } from '@/types/podcast'
 import type { SortMode } from '@/types/settings'
-import { compareIsoDates } from '../time'
+import { compareStrings } from '../text/compare'
+import { normalizeForSearch } from '../text/search'
 
-const collator = new Intl.Collator(undefined, { sensitivity: 'base', numeric: true })
+/** Ignores case and accents, and orders numbers by value, at a fraction of `Intl.Collator`'s cost. */
+const getSortKey = memoize((title: string) =>
+	normalizeForSearch(title).replace(/\d+/g, (digits) => digits.padStart(12, '0')),
+)
 
 const countDaysSince = (date: string, nowMs: number) =>
 	Math.max(0, nowMs - Date.parse(date)) / DAY_MS
@@ -16,10 +21,10 @@ export const getMagicRank = (podcast: Podcast, nowMs: number): number => {
 }
 
 const compareTitles = (first: Podcast, second: Podcast) =>
-	collator.compare(first.title, second.title)
+	compareStrings(getSortKey(first.title), getSortKey(second.title))
 
 const compareRecency = (first: Podcast, second: Podcast) =>
-	compareIsoDates(second.latestEpisodeAt, first.latestEpisodeAt) || compareTitles(first, second)
+	compareStrings(second.latestEpisodeAt, first.latestEpisodeAt) || compareTitles(first, second)
 
 export const sortPodcasts = (podcasts: Podcast[], sortMode: SortMode, nowMs: number): Podcast[] => {
 	if (sortMode === 'alpha') return [...podcasts].sort(compareTitles)

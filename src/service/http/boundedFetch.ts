@@ -6,6 +6,8 @@ export type BoundedFetchOptions = {
 	requestHeaders: HttpHeaders
 	maxBytes: number
 	onData: () => void
+	/** Receives the body directly, because React Native's `Response` would copy it. */
+	onBody: (body: Uint8Array) => void
 }
 
 const assertWithinLimit = (byteCount: number, maxBytes: number) => {
@@ -15,24 +17,24 @@ const assertWithinLimit = (byteCount: number, maxBytes: number) => {
 const readBody = async (
 	stream: ReadableStream<Uint8Array>,
 	{ maxBytes, onData }: BoundedFetchOptions,
-): Promise<ArrayBuffer> => {
+): Promise<Uint8Array> => {
 	const reader = stream.getReader()
-	const chunks: Uint8Array[] = []
+	let body = new Uint8Array(0)
 	let byteCount = 0
 	for (let result = await reader.read(); !result.done; result = await reader.read()) {
+		const offset = byteCount
 		byteCount += result.value.length
 		assertWithinLimit(byteCount, maxBytes)
-		chunks.push(result.value)
+		// Growing as chunks arrive avoids one long copy at the end.
+		if (byteCount > body.length) {
+			const previous = body.subarray(0, offset)
+			body = new Uint8Array(Math.min(4 * byteCount, maxBytes))
+			body.set(previous)
+		}
+		body.set(result.value, offset)
 		onData()
 	}
-
-	const body = new Uint8Array(byteCount)
-	let offset = 0
-	for (const chunk of chunks) {
-		body.set(chunk, offset)
-		offset += chunk.length
-	}
-	return body.buffer
+	return body.subarray(0, byteCount)
 }
 
 /**
@@ -53,11 +55,13 @@ export const createBoundedFetch =
 		})
 		try {
 			const isBodyNeeded = body && options.maxBytes > 0 && status >= 200 && status < 204
-			if (isBodyNeeded) assertWithinLimit(Number(headers.get('content-length')), options.maxBytes)
-			const buffer = isBodyNeeded ? await readBody(body, options) : new ArrayBuffer(0)
-			// React Native's `Response` copies a buffer, and reads an empty body through a native Blob.
+			if (isBodyNeeded) {
+				assertWithinLimit(Number(headers.get('content-length')), options.maxBytes)
+				options.onBody(await readBody(body, options))
+			}
+			// React Native's `Response` reads an empty body through a native Blob, which can fail.
 			return Object.assign(new Response(null, { status, headers }), {
-				arrayBuffer: async () => buffer,
+				arrayBuffer: async () => new ArrayBuffer(0),
 			})
 		} finally {
 			controller.abort()

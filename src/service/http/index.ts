@@ -62,14 +62,20 @@ export const createHttpClient = ({
 		for (let redirectCount = 0; redirectCount <= MAX_REDIRECTS; redirectCount++) {
 			onData()
 			const requestHeaders = { ...request.headers, ...getBaseHeaders(url, login) }
-			const fetchOptions: BoundedFetchOptions = { requestHeaders, maxBytes, onData }
-			const { status, data, ...response } = await client.get<ArrayBuffer>(url, {
+			let body: Uint8Array = new Uint8Array(0)
+			const fetchOptions: BoundedFetchOptions = {
+				requestHeaders,
+				maxBytes,
+				onData,
+				onBody: (bytes) => (body = bytes),
+			}
+			const { status, ...response } = await client.get(url, {
 				signal,
 				fetchOptions,
 			})
 			const headers = { ...response.headers } as Partial<HttpHeaders>
 			if (!REDIRECTS.includes(status) || !headers.location) {
-				return { status, headers, body: new Uint8Array(data), finalUrl: url, permanentUrl }
+				return { status, headers, body, finalUrl: url, permanentUrl }
 			}
 			const isPermanent = url === permanentUrl && PERMANENT_REDIRECTS.includes(status)
 			url = requireHttpUrl(headers.location, url)

@@ -16,11 +16,24 @@ export type EpisodeUpdate = {
 
 type ComputeUpdate = (storedEpisodes: Episode[]) => Promise<EpisodeUpdate | null>
 
+const MAX_BATCH_LENGTH = 200_000
+
 export const createEpisodeWriter = (core: Core) => {
 	const { database, device, podcasts, progress, titleIndex } = core
 	const { episodeBuckets, detailsBuckets, runExclusive, invalidatePodcast } = core.episodes
 
-	/** Details are inert without their episodes, so they are written early, in small batches. */
+	/** Writes values that nothing refers to yet in small batches, and removes them from `jsonByKey`. */
+	const writeAhead = async (jsonByKey: Map<string, string>) => {
+		let unflushedLength = 0
+		for (const [storageKey, json] of jsonByKey) {
+			database.writeJson(storageKey, json)
+			unflushedLength += json.length
+			if (unflushedLength < MAX_BATCH_LENGTH) continue
+			unflushedLength = 0
+			await database.flushWrites()
+		}
+		jsonByKey.clear()
+	}
 	const writeDetails = async (podcastId: string, storedCount: number, update: EpisodeUpdate) => {
 		const stored = await detailsBuckets.readBuckets(podcastId, storedCount)
 		const storedRows = new Map(listBucketRows(stored).map((row) => [row.key, row]))
@@ -29,10 +42,7 @@ export const createEpisodeWriter = (core: Core) => {
 			...(update.details?.get(key) ?? storedRows.get(key) ?? { notesXml: '' }),
 		}))
 		const { changedJson, obsoleteKeys } = await detailsBuckets.diffBuckets(podcastId, stored, rows)
-		for (const [storageKey, json] of changedJson) {
-			database.writeJson(storageKey, json)
-			await database.flushWrites()
-		}
+		await writeAhead(changedJson)
 		return obsoleteKeys
 	}
 
@@ -51,6 +61,9 @@ export const createEpisodeWriter = (core: Core) => {
 			stored,
 			episodes,
 		)
+		const hasChanged = changedJson.size > 0 || obsoleteKeys.length > 0
+		// With a new bucket count, the buckets take effect only when `episodeCount` is committed.
+		if (obsoleteKeys.length === stored.size) await writeAhead(changedJson)
 		const writeTitleIndex = await titleIndex.prepareWrite(podcastId, episodes)
 		await device.yieldIfBusy()
 
@@ -58,7 +71,6 @@ export const createEpisodeWriter = (core: Core) => {
 		changedJson.forEach((json, storageKey) => database.writeJson(storageKey, json))
 		for (const storageKey of [...obsoleteKeys, ...obsoleteDetailsKeys])
 			database.removeValue(storageKey)
-		const hasChanged = changedJson.size > 0 || obsoleteKeys.length > 0
 		if (hasChanged) writeTitleIndex()
 		const episodeKeys = episodes.map(({ key }) => key)
 		progress.setEpisodeKeys(podcastId, episodeKeys)

@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit'
-import { compareIsoDates } from '@/helpers/time'
+import { compareStrings } from '@/helpers/text/compare'
 import { parseSearchTerms } from '@/helpers/text/search'
 import type { EpisodeKey } from '@/types/episode'
 import type { Progress } from '@/types/progress'
@@ -7,7 +7,7 @@ import type { Core } from '../core'
 import type { Library } from '../library'
 
 /** Receives all results so far, and is called a last time with `isComplete`. */
-type ResultListener = (keys: EpisodeKey[], isComplete: boolean) => void
+type ResultListener = (keys: EpisodeKey[], isComplete: boolean) => Promise<void>
 
 export type EpisodeScan = (onResults: ResultListener, signal: AbortSignal) => Promise<void>
 
@@ -34,10 +34,10 @@ export const createLibrarySearch = (
 				if (signal.aborted) return
 				keys = [...keys, ...matches].slice(0, MAX_RESULT_COUNT)
 				if (keys.length === MAX_RESULT_COUNT) break
-				if (matches.length > 0) onResults(keys, false)
+				if (matches.length > 0) await onResults(keys, false)
 				await device.yieldIfBusy()
 			}
-			if (!signal.aborted) onResults(keys, true)
+			if (!signal.aborted) await onResults(keys, true)
 		}
 
 	/** The episodes whose progress satisfies `isMatch`, by `playedAt`, latest first. */
@@ -47,7 +47,7 @@ export const createLibrarySearch = (
 			const sortedPodcasts = podcasts
 				.listAll()
 				.filter(({ episodeCount }) => episodeCount > 0)
-				.sort((a, b) => compareIsoDates(b.lastPlayedAt, a.lastPlayedAt))
+				.sort((a, b) => compareStrings(b.lastPlayedAt, a.lastPlayedAt))
 			let matches: [EpisodeKey, Progress][] = []
 
 			for (const [index, { id }] of sortedPodcasts.entries()) {
@@ -58,17 +58,17 @@ export const createLibrarySearch = (
 				const storedKeys = new Set(candidates.length > 0 ? await titleIndex.findKeys(id) : [])
 				if (signal.aborted) return
 				matches = [...matches, ...candidates.filter(([key]) => storedKeys.has(key))]
-					.sort(([, a], [, b]) => compareIsoDates(b.playedAt, a.playedAt))
+					.sort(([, a], [, b]) => compareStrings(b.playedAt, a.playedAt))
 					.slice(0, MAX_RESULT_COUNT)
 				if (index === PODCASTS_PER_READ)
-					onResults(
+					await onResults(
 						matches.map(([key]) => key),
 						false,
 					)
 				await device.yieldIfBusy()
 			}
 			if (!signal.aborted)
-				onResults(
+				await onResults(
 					matches.map(([key]) => key),
 					true,
 				)

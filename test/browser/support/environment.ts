@@ -44,7 +44,7 @@ export const buildWebApp = async (): Promise<void> => {
 export const startEnvironment = async () => {
 	const host = await startPodcastHost()
 	const relayedRequests: RelayedRequest[] = []
-	const serveFile = sirv(path.join(DEV_ROOT, 'dist'), { single: true, etag: true, dotfiles: true })
+	const serveFile = sirv(path.join(DEV_ROOT, 'dist'), { single: true, etag: true, dev: true })
 	const relay = createRelay({
 		isAppOrigin: (origin) => origin === appUrl,
 		directoryUrl: host.url,

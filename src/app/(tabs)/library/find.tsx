@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react'
+import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { EmptyState } from '@/components/Controls/EmptyState'
@@ -7,13 +7,16 @@ import { DetailScreen } from '@/components/Library/DetailScreen'
 import { ScanResults } from '@/components/Library/ScanResults'
 import { filterByQuery } from '@/helpers/text/search'
 import { useApp } from '@/hooks/useApp'
+import { useDebouncedValue } from '@/hooks/useAsync'
 import { layoutStyles } from '@/styles'
+
+const DEBOUNCE_MS = 100
 
 const FindScreen = () => {
 	const { t } = useTranslation()
 	const { library, librarySearch } = useApp()
 	const [input, setInput] = useState('')
-	const query = useDeferredValue(input.trim())
+	const query = useDebouncedValue(input.trim(), DEBOUNCE_MS)
 	const runScan = useMemo(() => librarySearch.searchTitles(query), [librarySearch, query])
 	const podcasts = useMemo(
 		() => (query ? filterByQuery(library.listSortedPodcasts(), query, ({ title }) => title) : []),
