@@ -20,6 +20,8 @@ const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' }
 const createPhoneProject = (platform) => ({
 	displayName: platform,
 	preset: `jest-expo/${platform}`,
+	resolver: 'react-native-reanimated/jest/resolver',
+	setupFilesAfterEnv: ['<rootDir>/test/screens/setup.js'],
 	testMatch: ['<rootDir>/test/{screens,adapters}/**/*.test.{ts,tsx}'],
 	moduleNameMapper,
 	transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>

@@ -2,6 +2,10 @@ import { findElementEnd, findStartTag, type ElementRange } from '../xml/elementR
 import { decodeEntities, parseXml, type XmlElement } from '../xml/parseXml'
 import type { NormalizeName } from './namespaces'
 
+// These bound the work for a malformed item: each unclosed name costs one scan of the content.
+const MAX_UNCLOSED_NAMES = 20
+const MAX_ELEMENTS_PER_NAME = 50
+
 /** Escapes each "<" that starts no tag, as in "I <3 radio". */
 const escapeStrayBrackets = (xml: string): string =>
 	xml.includes('<![') ? xml : xml.replace(/<(?![a-z/!][^<>]*>)/gi, '&lt;')
@@ -28,12 +32,14 @@ export const indexChildren = (content: string, normalizeName: NormalizeName) => 
 	const unclosedNames = new Set<string>()
 
 	for (let startTag = findStartTag(content, 0); startTag;) {
-		const element = unclosedNames.has(startTag.name) ? null : findElementEnd(content, startTag)
+		const isUnclosed = unclosedNames.has(startTag.name) || unclosedNames.size > MAX_UNCLOSED_NAMES
+		const element = isUnclosed ? null : findElementEnd(content, startTag)
 		if (!element) unclosedNames.add(startTag.name)
 		const range = element ?? { ...startTag, end: startTag.contentStart }
 		const name = normalizeName(range.name)
-		if (!rangesByName.has(name)) rangesByName.set(name, [])
-		rangesByName.get(name)?.push(range)
+		const ranges = rangesByName.get(name)
+		if (!ranges) rangesByName.set(name, [range])
+		else if (ranges.length < MAX_ELEMENTS_PER_NAME) ranges.push(range)
 		startTag = findStartTag(content, range.end)
 	}
 

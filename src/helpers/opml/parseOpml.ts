@@ -11,6 +11,8 @@ import { findStartTag } from '../xml/elementRanges'
 import { getAttribute, parseXml, type XmlElement } from '../xml/parseXml'
 
 const TAIL_LENGTH = 4096
+/** A quote that neither opens nor closes an attribute value, as in `text="12" singles"`. */
+const QUOTE_INSIDE_VALUE = /(?<!=\s{0,9})"(?!\s*(?:[\w:.-]+\s*=|\/?>))/g
 
 /** An episode's state in Overcast's extended export. */
 export type OpmlEpisode = {
@@ -33,7 +35,8 @@ export type OpmlPodcast = {
 /** Parses each outline tag separately, so nesting errors and file size do not matter. */
 function* iterateOutlines(xml: string): Generator<XmlElement> {
 	for (let tag = findStartTag(xml, 0); tag; tag = findStartTag(xml, tag.contentStart)) {
-		if (tag.name === 'outline') yield* parseXml(xml.slice(tag.start, tag.contentStart))
+		if (tag.name !== 'outline') continue
+		yield* parseXml(xml.slice(tag.start, tag.contentStart).replace(QUOTE_INSIDE_VALUE, '&quot;'))
 	}
 }
 

@@ -1,7 +1,7 @@
 import { decodeHTMLAttribute } from 'entities/decode'
 
 const TAG_NAMES = (
-	'a abbr article aside audio b big blockquote body br button caption center cite code dd del ' +
+	'a abbr article aside audio b big blockquote body br button caption center cite code col colgroup dd del ' +
 	'details div dl dt em embed figcaption figure font footer form h[1-6] header hr html i iframe ' +
 	'img input ins label li link main mark meta nav nobr object ol p param path picture pre q s ' +
 	'section small source span strike strong sub summary sup svg table tbody td tfoot th thead ' +
@@ -9,7 +9,7 @@ const TAG_NAMES = (
 ).replaceAll(' ', '|')
 
 // Only HTML tag names match, so "<ann@example.org>" and "a < b" stay text.
-const TAG = new RegExp(`<(/?)(${TAG_NAMES})(?:[\\s/](?:"[^"<]*"|[^<>"])*|\\s[^<>]*)?>`, 'gi')
+const TAG = new RegExp(`<(/?)(${TAG_NAMES})(?:[\\s/=](?:"[^"<]*"|[^<>"])*|\\s[^<>]*)?>`, 'gi')
 const HIDDEN_CONTENT = /<!--[^]*?(?:-->|$)|<(script|style|head)[\s>][^]*?(?:<\/\1\s*>|$)/gi
 const LINE_BREAK_TAG = /<(?:p|br|li|div)[\s/>]/i
 const ESCAPED_TAG = /&lt;(?:\/(?:p|a|b|li|div)|br ?\/?)&gt;/i

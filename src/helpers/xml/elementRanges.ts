@@ -10,8 +10,16 @@ export type ElementRange = {
 
 const CDATA_START = '<![CDATA['
 const CDATA_END = ']]>'
-// The second alternative accepts a start tag with unbalanced quotes.
-const START_TAG = /<([\w:.-]+)(?:>|[\s/](?:[^<>"']*(?:(?:"[^"]*"|'[^']*')[^<>"']*){0,50}|[^<>]*)>)/y
+/** Tried in order: well-formed attributes, unbalanced quotes, "<" inside a value. */
+const ATTRIBUTE_PATTERNS = [
+	`[^<>"']*(?:(?:"[^"<]*"|'[^'<]*')[^<>"']*){0,50}`,
+	String.raw`[^<>]*["']\s*/?`,
+	`[^<>"]*(?:"[^"]*"[^<>"]*){0,50}`,
+]
+const START_TAG = new RegExp(
+	String.raw`<([\w:.-]+)(?:>|[\s/](?:${ATTRIBUTE_PATTERNS.join('|')})>)`,
+	'y',
+)
 
 /** Returns the offset after the first `token` at or after `offset`, or -1. */
 const skipPast = (xml: string, token: string, offset: number): number => {
@@ -47,7 +55,7 @@ export const findStartTag = (xml: string, offset: number): ElementRange | null =
 	return null
 }
 
-/** Extends `startTag` to its end tag, or returns null if `xml` has none. */
+/** Extends `startTag` to its end tag, or to the next start tag of that name. Null if neither exists. */
 export const findElementEnd = (xml: string, startTag: ElementRange): ElementRange | null => {
 	if (startTag.end >= 0) return startTag
 	const { name, start, contentStart } = startTag
@@ -56,11 +64,12 @@ export const findElementEnd = (xml: string, startTag: ElementRange): ElementRang
 		index >= 0;
 		index = findNextTag(xml, index + 1)
 	) {
-		if (xml[index + 1] !== '/') continue
-		const nameEnd = index + 2 + name.length
+		const isEndTag = xml[index + 1] === '/'
+		const nameStart = index + (isEndTag ? 2 : 1)
+		const nameEnd = nameStart + name.length
 		const isNameComplete = xml[nameEnd] === '>' || xml.charCodeAt(nameEnd) <= 32
-		if (!isNameComplete || xml.slice(index + 2, nameEnd).toLowerCase() !== name) continue
-		const end = skipPast(xml, '>', nameEnd)
+		if (!isNameComplete || xml.slice(nameStart, nameEnd).toLowerCase() !== name) continue
+		const end = isEndTag ? skipPast(xml, '>', nameEnd) : index
 		return end < 0 ? null : { name, start, contentStart, contentEnd: index, end }
 	}
 	return null

@@ -137,7 +137,15 @@ describe('documents', () => {
 		expect((await parseText(xml)).episodes[0].durationSec).toBe(1800)
 	})
 
-	test('keeps notes with hundreds of unclosed tags', async () => {
+	test.each([
+		['One two three', 'One\r\ntwo\r\nthree', 'One two three'],
+		['One…', 'One two three', 'One two three'],
+	])('of the description %j and the summary %j, the notes are %j', async (description, summary, notesXml) => {
+		const content = `<description>${description}</description><itunes:summary>${summary}</itunes:summary>`
+		expect(await parseItems(content + ENCLOSURE)).toMatchObject([{ details: { notesXml } }])
+	})
+
+test('keeps notes with hundreds of unclosed tags', async () => {
 		const [episode] = await parseItems(
 			`<description>${'line<br>'.repeat(300)}</description>${ENCLOSURE}`,
 		)
@@ -152,6 +160,7 @@ describe('documents', () => {
 		['CRLF line ends', Buffer.from(cleanXml.replaceAll('\n', '\r\n'))],
 		['space before the declaration', Buffer.from(`\n  ${cleanXml}`)],
 		['a server warning before the declaration', Buffer.from(`<br /><b>Warning</b>: x${cleanXml}`)],
+		['a missing item end tag', Buffer.from(cleanXml.replace('</item>', ''))],
 		['upper-case tags', Buffer.from(cleanXml.replace(/<\/?[\w:]+/g, (tag) => tag.toUpperCase()))],
 	])('a file with %s equals the clean one', async (_name, bytes) => {
 		expect(await parseBytes(bytes)).toEqual(await parseText(cleanXml))

@@ -45,6 +45,10 @@ test.each([
 	['<p>One\nline</p><p>Two<br/>Three</p>', 'One line\n\nTwo\nThree'],
 	['Plain\nlines\n\n\n\nkept', 'Plain\nlines\n\nkept'],
 	['List:<ul><li><p>a</p></li><li>b</li></ul>End', 'List:\n\n• a\n• b\n\nEnd'],
+	[
+		'<table><colgroup><col width="1"/></colgroup><tr><td>a</td><td>b<br="">c</td></tr></table>',
+		'a b\nc',
+	],
 	['<ol><li>a<li>b</ol>', '1. a\n2. b'],
 	['&lt;p&gt;Escaped twice&lt;/p&gt;', 'Escaped twice'],
 	['Write to <ann@a.test> if a < b', 'Write to <ann@a.test> if a < b'],

@@ -34,6 +34,14 @@ describe('reading', () => {
 		])
 	})
 
+	test('unescaped quotes and brackets in titles lose no podcast', async () => {
+		const titles = ['The "Big" Show', '12" singles', 'a > b <3']
+		const outlines = titles.map((title) => `<outline text="${title}" xmlUrl="https://a.test/"/>`)
+		expect((await parseText(wrapOutlines(outlines.join('')))).map(({ title }) => title)).toEqual(
+			titles,
+		)
+	})
+
 	test.each([
 		['fileUnreadable', 'plain text'],
 		['fileUnreadable', '<html><body></body></html>'],

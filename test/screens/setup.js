@@ -1,0 +1,19 @@
+/* global jest */
+require('react-native-gesture-handler/jestSetup')
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'))
+jest.mock(
+	'react-native-safe-area-context',
+	() => require('react-native-safe-area-context/jest/mock').default,
+)
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+	const getLayout = (height) => () => ({ x: 0, y: 0, width: 390, height })
+	return {
+		...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+		measureParentSize: getLayout(844),
+		measureFirstChildLayout: getLayout(844),
+		measureItemLayout: getLayout(100),
+	}
+})
+
+require('react-native-reanimated').setUpTests()
