@@ -86,6 +86,7 @@ const config: ExpoConfig = {
 		'./plugins/withBackgroundEvents',
 		'./plugins/withBackupRules',
 		'./plugins/withCar',
+		'./plugins/withLeftToRightLayout',
 		'./plugins/withoutCookies',
 	],
 }

@@ -21,7 +21,8 @@ const createPhoneProject = (platform) => ({
 	displayName: platform,
 	preset: `jest-expo/${platform}`,
 	resolver: 'react-native-reanimated/jest/resolver',
-	setupFilesAfterEnv: ['<rootDir>/test/screens/setup.js'],
+	// Reanimated's Jest set-up leaves an animation frame pending, which reads globals after teardown.
+	testEnvironmentOptions: { globalsCleanup: 'off' },
 	testMatch: ['<rootDir>/test/{screens,adapters}/**/*.test.{ts,tsx}'],
 	moduleNameMapper,
 	transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>

@@ -10,6 +10,19 @@ const START_WITHOUT_SCENE = `    // Only a scene starts React Native, and a laun
       )
     }`
 
+const REFRESH_TRAITS = `    // A host that started without a window has cached a color scheme and a window size. React
+    // Native's Appearance and DeviceInfo modules read both again on this notification.
+    NotificationCenter.default.addObserver(
+      forName: UIScene.didActivateNotification, object: nil, queue: .main
+    ) { notification in
+      guard let scene = notification.object as? UIWindowScene else { return }
+      NotificationCenter.default.post(
+        name: Notification.Name("RCTUserInterfaceStyleDidChangeNotification"),
+        object: nil,
+        userInfo: ["traitCollection": scene.traitCollection]
+      )
+    }`
+
 const HANDLE_SESSION_EVENTS = `  // iOS suspends the app when completionHandler is called. The delay lets JavaScript verify the
   // finished download and start the next one. react-native-fs's own handler registry is not used: it
   // calls the handler off the main thread, and never for a session that an earlier process started.
@@ -25,6 +38,7 @@ const HANDLE_SESSION_EVENTS = `  // iOS suspends the app when completionHandler 
 
 const INSERTIONS = [
 	{ tag: 'background-launch', anchor: /reactNativeFactory = factory/, newSrc: START_WITHOUT_SCENE },
+	{ tag: 'refresh-traits', anchor: /reactNativeFactory = factory/, newSrc: REFRESH_TRAITS },
 	{ tag: 'background-session', anchor: /var reactNativeFactory:/, newSrc: HANDLE_SESSION_EVENTS },
 ]
 

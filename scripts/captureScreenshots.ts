@@ -2,7 +2,11 @@ import path from 'node:path'
 import { parseArgs } from 'node:util'
 import { chromium } from '@playwright/test'
 import { createDriver } from '../test/browser/support/driver'
-import { buildWebApp, getLaunchOptions, startEnvironment } from '../test/browser/support/environment'
+import {
+	buildWebApp,
+	getLaunchOptions,
+	startEnvironment,
+} from '../test/browser/support/environment'
 import { enlargeText } from '../test/browser/support/layoutChecks'
 import { tourApp } from '../test/browser/support/tour'
 
@@ -19,9 +23,16 @@ const captureScreenshots = async () => {
 	await buildWebApp()
 	const environment = await startEnvironment()
 	const browser = await chromium.launch(getLaunchOptions())
-	const page = await browser.newPage({ viewport: { width, height }, colorScheme: values.light ? 'light' : 'dark', locale: 'en-GB' })
+	const page = await browser.newPage({
+		viewport: { width, height },
+		colorScheme: values.light ? 'light' : 'dark',
+		locale: 'en-GB',
+	})
 	const captureScreen = async (name: string) => {
-		await page.screenshot({ path: path.join(values.output, `${name}.png`), style: '#dev-panel { display: none }' })
+		await page.screenshot({
+			path: path.join(values.output, `${name}.png`),
+			style: '#dev-panel { display: none }',
+		})
 	}
 	page.on('pageerror', console.error)
 	try {

@@ -11,9 +11,8 @@ import { usePalette } from '@/hooks/usePalette'
 
 const MODAL_ROUTES = ['episode/[key]', 'import', 'pack', 'up-next', 'whats-new']
 
-// A contained modal stays in the root view on iOS, so sheets and notices can cover it.
 const OVERLAY_OPTIONS = {
-	presentation: 'containedTransparentModal',
+	presentation: 'transparentModal',
 	contentStyle: { backgroundColor: 'transparent' },
 } as const
 

@@ -10,8 +10,8 @@ import { useApp } from '@/hooks/useApp'
 import { layoutStyles } from '@/styles'
 
 const OnboardingScreen = () => {
-	const { backup, settings } = useApp()
-	const offer = useStore(backup.store, (state) => state.offer)
+	const { backupCopy, settings } = useApp()
+	const offer = useStore(backupCopy.store, (state) => state.offer)
 	const [wasDoneAtMount] = useState(settings.getSettings().onboardingDone)
 
 	if (wasDoneAtMount && !offer) return <Redirect href="/library" />

@@ -20,11 +20,8 @@ const getExpectedPath = ({ id, artworkUrl, isSubscribed, episodeCount }: Podcast
 
 /** Keeps each stored podcast's artwork on disk. */
 export const createArtwork = (core: Core) => {
-	const {
-		services: { files },
-		device,
-		podcasts,
-	} = core
+	const { device, podcasts } = core
+	const { files } = core.services
 	const { resolveFile, transferFile } = createFileFetcher(core)
 	/** File URIs by relative path. */
 	const store = createStore<Partial<Record<string, string>>>(() => ({}))

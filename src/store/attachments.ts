@@ -29,7 +29,7 @@ export const createAttachments = ({
 		const url = (await episodes.loadDetails(key))[`${type}Url`]
 		if (!url) return null
 		if (!device.isOnline()) throw new AppError('offline', 'Device is offline')
-		const login = await logins.getLogin(getPodcastId(key))
+		const login = await logins.getLogin(getPodcastId(key), url)
 		const response = await http.sendRequest({
 			url,
 			login,

@@ -5,12 +5,8 @@ import type { Library } from './library'
 
 /** Refreshes podcasts with auto-download on while the app is closed. */
 export const createBackgroundRefresh = (core: Core, library: Library, downloads: Downloads) => {
-	const {
-		services: { backgroundTask },
-		database,
-		podcasts,
-		preferences,
-	} = core
+	const { database, podcasts, preferences } = core
+	const { backgroundTask } = core.services
 	let isEnabled: boolean | undefined
 
 	const listTargets = () =>

@@ -20,9 +20,9 @@ import { createSettings } from './settings'
 /** The state that every feature shares. */
 export const createCore = (services: Services) => {
 	const notices = createNotices(services.clock)
-	const database = createDatabase(services, () =>
-		notices.showNotice(t('errors.storageValueDamaged')),
-	)
+	const valueDamaged = createEmitter()
+	valueDamaged.addListener(() => notices.showNotice(t('errors.storageValueDamaged')))
+	const database = createDatabase(services, valueDamaged.emitEvent)
 	const device = createDevice(services)
 	const podcasts = createPodcasts(database)
 	const titleIndex = createTitleIndex(database, device.yieldIfBusy)
@@ -51,6 +51,7 @@ export const createCore = (services: Services) => {
 			episodesPublished: createEmitter<{ podcastId: string; episodes: Episode[] }>(),
 			/** Emitted after the next episode, if any, has replaced the finished one. */
 			episodeFinished: createEmitter<Episode>(),
+			valueDamaged,
 			downloadFinished: createEmitter<EpisodeKey>(),
 
 			podcastUnsubscribed: createEmitter<{ podcastId: string; isRemote: boolean }>(),

@@ -8,11 +8,14 @@ const TIME_SLICE_MS = 8
 
 /** Network and foreground state. */
 export const createDevice = ({ network, lifecycle, clock }: Services) => {
-	const store = createStore<NetworkState & { isForeground: boolean }>(() => ({
-		isOnline: true,
-		isCellular: false,
-		isForeground: lifecycle.isForeground(),
-	}))
+	const store = createStore<NetworkState & { isForeground: boolean; isCarConnected: boolean }>(
+		() => ({
+			isOnline: true,
+			isCellular: false,
+			isCarConnected: false,
+			isForeground: lifecycle.isForeground(),
+		}),
+	)
 	const foregrounded = createEmitter()
 	const backgrounded = createEmitter()
 	const networkChanged = createEmitter<NetworkState>()
@@ -30,12 +33,13 @@ export const createDevice = ({ network, lifecycle, clock }: Services) => {
 		clock.runDueTimers()
 	})
 
-	// All long tasks share one time slice. In the background there is no frame to protect, and
-	// Android would not run the timer.
+	// All long tasks share one time slice. They do not yield when the timer might never run: in the
+	// background on Android, or under CarPlay, which is in the foreground with the screen off.
 	let sliceStartMs = performance.now()
 	let nextSlice: Promise<void> | null = null
 	const yieldIfBusy: YieldIfBusy = async () => {
-		if (!store.getState().isForeground || performance.now() - sliceStartMs < TIME_SLICE_MS) return
+		const { isForeground, isCarConnected } = store.getState()
+		if (!isForeground || isCarConnected || performance.now() - sliceStartMs < TIME_SLICE_MS) return
 		nextSlice ??= new Promise((resolve) => {
 			clock.setTimer(0, () => {
 				sliceStartMs = performance.now()

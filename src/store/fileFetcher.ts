@@ -11,7 +11,7 @@ const STALL_TIMEOUT_MS = 30 * SECOND_MS
 export const createFileFetcher = ({ services: { clock, files, http }, device, logins }: Core) => ({
 	/** Follows redirects here, because the native downloaders drop or leak headers on a redirect. */
 	resolveFile: async (url: string, podcastId: string, signal?: AbortSignal) => {
-		const login = await logins.getLogin(podcastId)
+		const login = await logins.getLogin(podcastId, url)
 		const headers = { 'Accept-Encoding': 'identity' }
 		const response = await http.sendRequest({ url, headers, login, signal, maxBytes: 0 })
 		assertSuccessStatus(response.status)
@@ -57,6 +57,7 @@ export const createFileFetcher = ({ services: { clock, files, http }, device, lo
 					runCallback(() => {
 						restartStallTimer()
 						request.onProgress(byteCount)
+						clock.runDueTimers()
 					}),
 			})
 		} catch (error) {

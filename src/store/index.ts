@@ -20,7 +20,8 @@ import { createPrompts } from './prompts'
 import { createQueue } from './queue'
 import { createRetention } from './retention'
 import { createSync } from './sync'
-import { createBackup } from './transfer/backup'
+import { createBackupFiles } from './transfer/backup'
+import { createBackupCopy } from './transfer/backupCopy'
 import { createOpmlTransfer } from './transfer/opml'
 import { createTravel } from './travel'
 import { createPacking } from './travel/packing'
@@ -35,6 +36,8 @@ const createStores = (services: Services) => {
 	const player = createPlayer(core, { library, queue, downloads, artwork })
 	const travel = createTravel(core, { queue, downloads, player })
 	const bookmarks = createBookmarks(core)
+	const backupDependencies = { library, queue, travel, downloads, bookmarks }
+	const backup = createBackupFiles(core, backupDependencies)
 
 	return {
 		...core,
@@ -46,13 +49,14 @@ const createStores = (services: Services) => {
 		player,
 		travel,
 		bookmarks,
-		playedMarks: createPlayedMarks(core, player),
+		playedMarks: createPlayedMarks(core, player, queue),
 		prompts: createPrompts(core),
 		packing: createPacking(core, { library, queue, travel }),
 		retention: createRetention(core, { queue, downloads, travel }),
 		backgroundRefresh: createBackgroundRefresh(core, library, downloads),
 		opml: createOpmlTransfer(core, library),
-		backup: createBackup(core, { library, queue, travel, bookmarks }),
+		backup,
+		backupCopy: createBackupCopy(core, backupDependencies, backup),
 		sync: createSync(core, library),
 		car: createCar(core, { library, queue, travel, downloads, player, artwork }),
 		chapters: createChapters(core, { attachments, downloads, player }),
@@ -79,7 +83,7 @@ const loadStores = async (stores: Stores) => {
 		bookmarks,
 	]
 	await Promise.all(independentStores.map((store) => store.loadState()))
-	await Promise.all([stores.player.loadState(), stores.backup.loadOffer()])
+	await Promise.all([stores.player.loadState(), stores.backupCopy.loadOffer()])
 }
 
 const startBackgroundWork = (stores: Stores) => {
@@ -88,11 +92,11 @@ const startBackgroundWork = (stores: Stores) => {
 		if (device.store.getState().isForeground) notices.reportFailure(library.refreshStaleFeeds())
 	}
 	stores.downloads.startScheduler()
-	stores.travel.retryMissingFiles()
+	notices.reportFailure(stores.travel.downloadMissingFiles())
 	stores.retention.startChecks()
 	stores.chapters.startTracking()
 	stores.backgroundRefresh.startRegistration()
-	stores.backup.startCopies()
+	stores.backupCopy.startUpdates()
 	stores.sync.startSync()
 	notices.reportFailure(stores.artwork.startUpdates())
 	notices.reportFailure(library.pruneUnsubscribed())

@@ -1,4 +1,5 @@
 import { AppError } from '@/helpers/errors'
+import { parseFeedAddress } from '@/helpers/url/feedUrl'
 import type { Keychain } from '@/service/keychain'
 import type { Login } from '@/types/podcast'
 import type { Podcasts } from './podcasts'
@@ -11,7 +12,10 @@ const throwKeychainError = (cause: unknown): never => {
 
 /** Passwords of private feeds. The database holds only `Podcast.hasLogin`. */
 export const createLogins = (keychain: Keychain, podcasts: Podcasts) => ({
-	getLogin: async (podcastId: string): Promise<Login | null> => {
+	/** Credentials that the feed has put into `mediaUrl` take precedence. */
+	getLogin: async (podcastId: string, mediaUrl = ''): Promise<Login | null> => {
+		const urlLogin = parseFeedAddress(mediaUrl)?.login
+		if (urlLogin) return urlLogin
 		const preview = podcasts.getPreview(podcastId)
 		if (preview) return preview.login
 		if (!podcasts.getStoredPodcast(podcastId)?.hasLogin) return null

@@ -26,6 +26,7 @@ export const createNotices = (clock: Clock) => {
 	return {
 		store,
 		showNotice,
+		dismissNotice,
 		runNoticeAction: (): void => {
 			const { notice } = store.getState()
 			dismissNotice()

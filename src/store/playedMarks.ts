@@ -7,15 +7,12 @@ import type { EpisodeKey } from '@/types/episode'
 import type { Progress, ProgressMap } from '@/types/progress'
 import type { Core } from './core'
 import type { Player } from './player'
+import type { Queue } from './queue'
 
 /** Marks episodes played or unplayed, with Undo. */
-export const createPlayedMarks = (core: Core, player: Player) => {
-	const {
-		services: { clock },
-		notices,
-		episodes,
-		progress,
-	} = core
+export const createPlayedMarks = (core: Core, player: Player, queue: Queue) => {
+	const { notices, episodes, progress } = core
+	const { clock } = core.services
 
 	const updateRecords = (
 		podcastId: string,
@@ -50,6 +47,7 @@ export const createPlayedMarks = (core: Core, player: Player) => {
 			if (record.played !== played || isReset) previous.set(key, record)
 		}
 		if (previous.size === 0) return
+		const previousQueueKeys = queue.listKeys()
 
 		updateRecords(podcastId, previous, (record) =>
 			applyPlayedState(record, played, clock.getTime()),
@@ -61,7 +59,13 @@ export const createPlayedMarks = (core: Core, player: Player) => {
 		const text = t(played ? 'episode.markedPlayed' : 'episode.markedUnplayed', {
 			count: previous.size,
 		})
-		notices.showNotice(text, () => restoreRecords(podcastId, previous))
+		notices.showNotice(text, () => {
+			restoreRecords(podcastId, previous)
+			queue.setKeys([
+				...previousQueueKeys.filter((key) => previous.has(key) || queue.hasEpisode(key)),
+				...queue.listKeys(),
+			])
+		})
 	}
 
 	const listKeysNewestFirst = async (podcastId: string) =>

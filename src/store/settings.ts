@@ -13,6 +13,7 @@ export const DEFAULT_SETTINGS: Omit<Settings, 'firstUseAt'> = {
 	syncAccountId: null,
 	lastSyncAt: null,
 	lastRefreshAt: null,
+	hasUnreadBackupCopy: false,
 	onboardingDone: false,
 	lastSeenVersion: '',
 	reviewAsked: false,

@@ -14,6 +14,8 @@ export const settingsSchema = v.object({
 	syncAccountId: v.nullable(v.string()),
 	lastSyncAt: v.nullable(isoDateSchema),
 	lastRefreshAt: v.nullable(isoDateSchema),
+	/** The device has a backup copy that could not be read yet, and must not be replaced. */
+	hasUnreadBackupCopy: v.boolean(),
 	onboardingDone: v.boolean(),
 	lastSeenVersion: v.string(),
 	firstUseAt: isoDateSchema,

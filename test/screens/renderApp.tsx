@@ -5,7 +5,7 @@ import { Dimensions } from 'react-native'
 import { AppProvider } from '@/components/Shell/AppProvider'
 import { waitForIdle } from '../support/fakeClock'
 
-const routes = requireContext('src/app')
+const routes = requireContext(`${__dirname}/../../src/app`)
 
 /** Mounts the real routes on `app`, at `location`, in a window `width` points wide. */
 export const renderApp = async (app, location = '/library', width = 390) => {

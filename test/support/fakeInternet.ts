@@ -40,7 +40,7 @@ export const HANGING_RESOURCE = () => new Promise(() => {})
 export const createRedirect = (status, location) => ({ status, headers: { location } })
 
 export const createAudioBytes = (version = 1) =>
-	Buffer.from(Array.from({ length: 4000 }, (_, index) => (index * version) % 251))
+	Buffer.from([0xff, 0xfb, ...Array.from({ length: 3998 }, (_, index) => (index * version) % 251)])
 
 /** Audio with an ETag that honors Range and If-Range. `overrides` adds a fault to each response. */
 export const createAudioResource =

@@ -14,7 +14,7 @@ const TabsLayout = () => {
 	const isFocused = useIsFocused()
 	const { hasSidebar } = useLayout()
 	const isOnboardingDone = useSetting('onboardingDone')
-	const hasRestoreOffer = useStore(useApp().backup.store, ({ offer }) => offer !== null)
+	const hasRestoreOffer = useStore(useApp().backupCopy.store, ({ offer }) => offer !== null)
 
 	if (!isOnboardingDone || hasRestoreOffer) return <Redirect href="/onboarding" />
 	return (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { radius, spacing } from '@/constants/tokens'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useIsOnline } from '@/hooks/useApp'
 import { usePalette } from '@/hooks/usePalette'
 import { layoutStyles } from '@/styles'
@@ -14,6 +15,7 @@ type BannerProps = { text: string; icon?: IconName; actions?: BannerAction[]; is
 
 export const Banner = ({ text, icon, actions = [], isFloating }: BannerProps) => {
 	const palette = usePalette()
+	useAnnouncement(text)
 	const floatingStyle = { backgroundColor: palette.raised, borderColor: palette.track }
 	return (
 		<View

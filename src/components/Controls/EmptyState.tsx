@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { radius, spacing } from '@/constants/tokens'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { usePalette } from '@/hooks/usePalette'
 import { layoutStyles } from '@/styles'
 import { Button } from './Button'
@@ -13,12 +14,13 @@ type EmptyStateProps = { icon: IconName; title: string; hint?: string; children?
 
 export const EmptyState = ({ icon, title, hint, children }: EmptyStateProps) => {
 	const palette = usePalette()
+	useAnnouncement(title)
 	return (
 		<View style={styles.container}>
 			<View style={[layoutStyles.center, styles.badge, { backgroundColor: palette.accentTint }]}>
 				<Icon name={icon} size={32} color="accent" />
 			</View>
-			<Text aria-live="polite" variant="heading" isCentered>
+			<Text variant="heading" isCentered>
 				{title}
 			</Text>
 			{hint && (

@@ -10,7 +10,8 @@ export const Spinner = ({ color = 'quiet', isDecorative }: SpinnerProps) => {
 	const palette = usePalette()
 	return (
 		<ActivityIndicator
-			aria-label={t('common.loading')}
+			accessible={!isDecorative}
+			accessibilityLabel={t('common.loading')}
 			aria-hidden={isDecorative}
 			color={palette[color]}
 		/>

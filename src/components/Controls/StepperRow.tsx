@@ -1,7 +1,7 @@
 import { clamp, round } from 'es-toolkit'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { MAX_SPEED, MIN_SPEED, SPEED_STEP } from '@/constants/playback'
 import { spacing } from '@/constants/tokens'
 import { formatSpeed } from '@/helpers/format'
@@ -30,7 +30,11 @@ export const StepperRow = ({
 	children,
 }: StepperRowProps) => {
 	const { t } = useTranslation()
-	const addToValue = (amount: number) => onChange(round(clamp(value + amount, min, max), 1))
+	const addToValue = (amount: number) => {
+		const newValue = round(clamp(value + amount, min, max), 1)
+		onChange(newValue)
+		AccessibilityInfo.announceForAccessibility(String(newValue))
+	}
 	return (
 		<View style={styles.row}>
 			<Text style={styles.label}>{label}</Text>
@@ -42,7 +46,7 @@ export const StepperRow = ({
 					onPress={() => addToValue(-step)}
 				/>
 				{typeof children === 'string' ? (
-					<Text aria-live="polite" variant="label" isCentered style={styles.value}>
+					<Text variant="label" isCentered style={styles.value}>
 						{children}
 					</Text>
 				) : (

@@ -16,7 +16,7 @@ export const SwitchRow = ({ isOn, isDisabled, onChange, ...content }: SwitchRowP
 		<Row {...content}>
 			<Switch
 				{...thumbColors}
-				aria-label={content.label}
+				accessibilityLabel={content.label}
 				value={isOn}
 				disabled={isDisabled}
 				onValueChange={onChange}

@@ -1,4 +1,5 @@
-import { useNavigation, useRoute } from 'expo-router'
+import { useRoute } from 'expo-router'
+import { useNavigationState } from 'expo-router/react-navigation'
 import { useLayout } from '@/hooks/useLayout'
 import { Screen, type ScreenProps } from '../Shell/Screen'
 
@@ -6,9 +7,8 @@ import { Screen, type ScreenProps } from '../Shell/Screen'
 export const DetailScreen = (props: Omit<ScreenProps, 'hasBackButton'>) => {
 	const { hasTwoPanes } = useLayout()
 	const { key } = useRoute()
-	const stackIndex =
-		useNavigation()
-			.getState()
-			?.routes.findIndex((route) => route.key === key) ?? 0
+	const stackIndex = useNavigationState(({ routes }) =>
+		routes.findIndex((route) => route.key === key),
+	)
 	return <Screen {...props} hasBackButton={!hasTwoPanes || stackIndex > 1} />
 }

@@ -1,9 +1,9 @@
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
-import { useStore } from 'zustand'
 import type { Backup } from '@/helpers/backup/format'
 import { formatElapsedTime } from '@/helpers/format'
 import { useApp } from '@/hooks/useApp'
+import { useReportedTask } from '@/hooks/useAsync'
 import { useSheet } from '@/hooks/useSheet'
 import { Button } from '../Controls/Button'
 import { Form } from '../Sheets/Form'
@@ -13,14 +13,14 @@ type RestoreOfferProps = { offer: Backup }
 
 export const RestoreOffer = ({ offer }: RestoreOfferProps) => {
 	const { t } = useTranslation()
-	const { backup, prompts, notices, services } = useApp()
+	const { backupCopy, prompts, services } = useApp()
 	const { openSheet } = useSheet()
-	const isRestoring = useStore(backup.store, (state) => state.isRestoring)
+	const [isRestoring, runTask] = useReportedTask()
 	const count = offer.podcasts.filter(({ subscription }) => subscription.isSubscribed).length
 	const time = formatElapsedTime(offer.createdAt, services.clock.getTime())
 
 	const restoreLibrary = async () => {
-		await backup.restoreBackup(offer)
+		await backupCopy.acceptOffer(offer)
 		prompts.finishOnboarding()
 		router.replace('/library')
 	}
@@ -31,7 +31,7 @@ export const RestoreOffer = ({ offer }: RestoreOfferProps) => {
 			<Form
 				message={t('transfer.offerDeclineMessage')}
 				submitLabel={t('transfer.offerDecline')}
-				onSubmit={backup.declineOffer}
+				onSubmit={backupCopy.declineOffer}
 			/>,
 		)
 
@@ -45,7 +45,7 @@ export const RestoreOffer = ({ offer }: RestoreOfferProps) => {
 				isPrimary
 				label={t('transfer.offerRestore')}
 				isBusy={isRestoring}
-				onPress={() => notices.reportFailure(restoreLibrary())}
+				onPress={() => runTask(restoreLibrary())}
 			/>
 			<Button
 				label={t('transfer.offerDecline')}

@@ -73,7 +73,7 @@ export const Scrubber = () => {
 			<View
 				accessible
 				tabIndex={0}
-				role="slider"
+				accessibilityRole="adjustable"
 				aria-label={t('player.position')}
 				aria-valuemin={0}
 				aria-valuemax={Math.round(totalSec)}

@@ -63,9 +63,9 @@ export const SkipButton = ({ direction, size }: SkipButtonProps) => {
 		<Touchable
 			aria-label={t(isBack ? 'player.skipBack' : 'player.skipForward')}
 			onPress={isBack ? player.skipBack : player.skipForward}
-			style={[layoutStyles.center, { paddingTop: size * 0.1 }]}
+			style={layoutStyles.center}
 		>
-			<View style={[{ marginTop: -size * 0.2 }, isBack && styles.mirrored]}>
+			<View style={[{ top: -size * 0.1 }, isBack && styles.mirrored]}>
 				<Icon name="refresh-outline" size={size} />
 			</View>
 			<Text

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useTask } from '@/hooks/useAsync'
 import { useSheet } from '@/hooks/useSheet'
 import { Button, ButtonRow } from '../Controls/Button'
@@ -18,6 +19,9 @@ export const Form = ({ message, submitLabel, onSubmit, children }: FormProps) =>
 	const { t } = useTranslation()
 	const { closeSheet } = useSheet()
 	const { isRunning, errorCode, runTask } = useTask()
+	const errorText =
+		errorCode && t(errorCode === 'unauthorized' ? 'login.rejected' : `errors.${errorCode}`)
+	useAnnouncement(errorText)
 
 	const submitForm = async () => {
 		if ((await onSubmit()) !== false) closeSheet()
@@ -27,9 +31,9 @@ export const Form = ({ message, submitLabel, onSubmit, children }: FormProps) =>
 		<>
 			{message && <Text color="quiet">{message}</Text>}
 			{children}
-			{errorCode && (
+			{errorText && (
 				<Text role="alert" variant="detail" color="accent">
-					{t(errorCode === 'unauthorized' ? 'login.rejected' : `errors.${errorCode}`)}
+					{errorText}
 				</Text>
 			)}
 			<ButtonRow>

@@ -1,16 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react'
-import {
-	BackHandler,
-	KeyboardAvoidingView,
-	Platform,
-	StyleSheet,
-	useWindowDimensions,
-	View,
-} from 'react-native'
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { radius, sizes, spacing } from '@/constants/tokens'
+import { useHardwareBack } from '@/hooks/useHardwareBack'
 import { usePalette } from '@/hooks/usePalette'
 import { useSheet } from '@/hooks/useSheet'
 import { layoutStyles } from '@/styles'
@@ -38,14 +32,7 @@ export const Sheet = ({ title, isOpen, onClosed, children }: SheetProps) => {
 		return () => clearTimeout(timeoutId)
 	}, [isOpen])
 
-	useEffect(() => {
-		if (Platform.OS !== 'android' || !isOpen) return
-		const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-			closeSheet()
-			return true
-		})
-		return () => subscription.remove()
-	}, [isOpen, closeSheet])
+	useHardwareBack(isOpen ? closeSheet : null)
 
 	return (
 		<KeyboardAvoidingView

@@ -2,6 +2,7 @@ import { useMemo, useRef, useState, type ReactNode } from 'react'
 import { Keyboard, View } from 'react-native'
 import { IsSheetOpenContext, SheetContext, type SheetControls } from '@/hooks/useSheet'
 import { layoutStyles } from '@/styles'
+import { Overlay } from '../Shell/Overlay'
 import { Sheet } from './Sheet'
 
 type SheetHostProps = { overlay: ReactNode; children: ReactNode }
@@ -35,14 +36,16 @@ export const SheetHost = ({ overlay, children }: SheetHostProps) => {
 					{children}
 				</View>
 				{sheet && (
-					<Sheet
-						key={sheet.id}
-						title={sheet.title}
-						isOpen={isOpen}
-						onClosed={() => setSheet((current) => (current?.id === sheet.id ? null : current))}
-					>
-						{sheet.content}
-					</Sheet>
+					<Overlay isModal={isOpen}>
+						<Sheet
+							key={sheet.id}
+							title={sheet.title}
+							isOpen={isOpen}
+							onClosed={() => setSheet((current) => (current?.id === sheet.id ? null : current))}
+						>
+							{sheet.content}
+						</Sheet>
+					</Overlay>
 				)}
 				{overlay}
 			</IsSheetOpenContext>

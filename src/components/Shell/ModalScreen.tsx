@@ -1,10 +1,13 @@
 import { useIsFocused } from 'expo-router'
-import type { ReactNode } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { noop } from 'es-toolkit'
+import { useContext, useEffect, type ReactNode } from 'react'
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { radius, spacing } from '@/constants/tokens'
 import { BottomBarsContext, NO_BOTTOM_BARS, useLayout } from '@/hooks/useLayout'
 import { usePalette } from '@/hooks/usePalette'
+import { useHardwareBack } from '@/hooks/useHardwareBack'
+import { IsSheetOpenContext } from '@/hooks/useSheet'
 import { layoutStyles } from '@/styles'
 import { DialogHeader, Scrim } from '../Sheets/DialogParts'
 import { navigateBack } from './Screen'
@@ -36,6 +39,9 @@ export const ModalScreen = ({
 	const isFocused = useIsFocused()
 	const { hasSidebar: isCentered } = useLayout()
 	const onClose = isDismissible ? navigateBack : undefined
+	const isSheetOpen = useContext(IsSheetOpenContext)
+	useHardwareBack(isFocused && !isDismissible && !isSheetOpen ? noop : null)
+	useEffect(() => Keyboard.dismiss(), [])
 	return (
 		<View
 			role="dialog"

@@ -7,7 +7,7 @@ import { layoutStyles } from '@/styles'
 import { Icon } from '../Controls/Icon'
 import { Text } from '../Controls/Text'
 import { Touchable } from '../Controls/Touchable'
-import type { TabItem } from './TabBar'
+import { TAB_ROLES, type TabItem } from './TabBar'
 
 type SidebarProps = { items: TabItem[] }
 
@@ -28,11 +28,11 @@ export const Sidebar = ({ items }: SidebarProps) => {
 				<Text variant="title" maxFontSizeMultiplier={1.4} numberOfLines={1} style={styles.appName}>
 					{t('common.appName')}
 				</Text>
-				<View role="tablist">
+				<View accessibilityRole={TAB_ROLES.list}>
 					{items.map(({ icon, label, isSelected, onPress }) => (
 						<Touchable
 							key={label}
-							role="tab"
+							role={TAB_ROLES.item}
 							aria-label={label}
 							aria-selected={isSelected}
 							onPress={onPress}

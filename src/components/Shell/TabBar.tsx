@@ -1,5 +1,5 @@
 import { BlurView } from 'expo-blur'
-import { StyleSheet, useColorScheme, View } from 'react-native'
+import { Platform, StyleSheet, useColorScheme, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { radius, spacing } from '@/constants/tokens'
 import { usePalette } from '@/hooks/usePalette'
@@ -10,6 +10,12 @@ import { Touchable } from '../Controls/Touchable'
 
 export type TabItem = { icon: IconName; label: string; isSelected: boolean; onPress: () => void }
 
+/** VoiceOver has no tab role; it reads the buttons of a "tabbar" as tabs. */
+export const TAB_ROLES =
+	Platform.OS === 'ios'
+		? ({ list: 'tabbar', item: 'button' } as const)
+		: ({ list: 'tablist', item: 'tab' } as const)
+
 type TabBarProps = { items: TabItem[] }
 
 export const TabBar = ({ items }: TabBarProps) => {
@@ -19,7 +25,7 @@ export const TabBar = ({ items }: TabBarProps) => {
 	return (
 		<BlurView intensity={90} tint={tint} style={styles.blur}>
 			<View
-				role="tablist"
+				accessibilityRole={TAB_ROLES.list}
 				style={[
 					styles.tabs,
 					{ backgroundColor: palette.tabBar, paddingBottom: Math.max(insets.bottom, spacing.sm) },
@@ -30,7 +36,7 @@ export const TabBar = ({ items }: TabBarProps) => {
 					return (
 						<Touchable
 							key={label}
-							role="tab"
+							role={TAB_ROLES.item}
 							aria-label={label}
 							aria-selected={isSelected}
 							accessibilityShowsLargeContentViewer

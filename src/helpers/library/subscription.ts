@@ -4,6 +4,11 @@ import { formatIsoDate } from '../time'
 import { hashFeedUrl } from '../url/feedUrl'
 import { getHostName } from '../url/httpUrl'
 
+/** Makes the next refresh fetch and store the whole feed. */
+export const NO_VALIDATORS = { etag: null, lastModified: null, contentHash: null }
+
+export const UNFETCHED_FIELDS = { ...NO_VALIDATORS, lastFetchedAt: null, fetchError: null }
+
 export const createSubscription = (feedUrl: string): Subscription => ({
 	id: hashFeedUrl(feedUrl),
 	feedUrl,
@@ -31,13 +36,9 @@ export const createPodcast = (subscription: Subscription, nowMs: number): Podcas
 	suggestedFeedUrl: null,
 	declinedFeedUrl: null,
 	subscribedAt: formatIsoDate(nowMs),
-	lastFetchedAt: null,
+	...UNFETCHED_FIELDS,
 	latestEpisodeAt: null,
 	lastPlayedAt: null,
-	etag: null,
-	lastModified: null,
-	contentHash: null,
-	fetchError: null,
 	episodeCount: 0,
 	unplayedCount: 0,
 })

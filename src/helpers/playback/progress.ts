@@ -16,7 +16,7 @@ export const EMPTY_PROGRESS: Progress = {
 }
 
 /** Position 0 never qualifies, so loading an episode shorter than 30 s does not mark it played. */
-export const isPastPlayedThreshold = (positionSec: number, durationSec: number | null): boolean =>
+const isPastPlayedThreshold = (positionSec: number, durationSec: number | null): boolean =>
 	durationSec !== null &&
 	positionSec > 0 &&
 	(durationSec - positionSec <= PLAYED_REMAINING_SEC ||

@@ -16,6 +16,9 @@ export const resolveHttpUrl = (text: string, baseUrl?: string): string | null =>
 	return trimmed === '' ? null : (parseHttpUrl(trimmed, baseUrl)?.href ?? null)
 }
 
+export const removeCredentials = (url: string): string =>
+	url.replace(/^(https?:\/\/)[^/?#]*@/i, '$1')
+
 export const getHostName = (url: string): string => parseHttpUrl(url)?.hostname ?? ''
 
 /** Percent-decodes `text`, or returns it unchanged if it contains a literal percent sign. */

@@ -1,6 +1,8 @@
 export const errors = {
 	offline: "You're offline. Connect and try again.",
 	unreachable: "Couldn't reach the host.",
+	httpsFailed:
+		"Couldn't connect securely. If this feed has no https, start its address with http://",
 	timeout: 'The host took too long to answer.',
 	notFound: 'Nothing is at this address any more.',
 	unauthorized: 'This feed needs a name and password.',

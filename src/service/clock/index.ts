@@ -37,7 +37,8 @@ export const createClock = (getTime: () => number = Date.now): Clock => {
 		},
 		setAlarm: (timeMs, callback) => addTimer(() => timeMs - getTime(), callback),
 		runDueTimers: () => {
-			for (const timer of [...timers]) if (timers.has(timer) && timer.getRemainingMs() <= 0) timer.runTimer()
+			for (const timer of [...timers])
+				if (timers.has(timer) && timer.getRemainingMs() <= 0) timer.runTimer()
 		},
 	}
 }

@@ -13,14 +13,8 @@ import { createNowPlayingSender, isNowPlayingChanged } from './nowPlaying'
 
 /** Serves the car menu to the connected car, and runs the car's commands on the one player. */
 export const createCar = (core: Core, dependencies: CarDependencies) => {
-	const {
-		services: { car },
-		device,
-		settings,
-		podcasts,
-		preferences,
-		progress,
-	} = core
+	const { device, settings, podcasts, preferences, progress } = core
+	const { car, clock } = core.services
 	const { queue, travel, downloads, player } = dependencies
 	const menu = createCarMenu(core, dependencies)
 	const sendNowPlaying = createNowPlayingSender(core, dependencies)
@@ -115,6 +109,9 @@ export const createCar = (core: Core, dependencies: CarDependencies) => {
 				if (isNowPlayingChanged(state, previous)) void sendNowPlaying()
 			})
 			car.addListener((event) => {
+				if (event.type === 'connect' || event.type === 'disconnect')
+					device.store.setState({ isCarConnected: event.type === 'connect' })
+				clock.runDueTimers()
 				handleEvent(event).catch((error: unknown) => showError(getErrorCode(error)))
 			})
 		},

@@ -12,14 +12,8 @@ import { createDownloadRecords } from './records'
 import { createScheduler } from './scheduler'
 
 export const createDownloads = (core: Core, attachments: Attachments) => {
-	const {
-		services: { clock, files },
-		database,
-		preferences,
-		progress,
-		references,
-		events,
-	} = core
+	const { database, preferences, progress, references, events } = core
+	const { clock, files } = core.services
 	const records = createDownloadRecords(database)
 	const { runScheduler, startScheduler } = createScheduler(core, records, attachments)
 

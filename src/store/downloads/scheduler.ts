@@ -13,14 +13,8 @@ import { createTransfer, type CompletedFile } from './transfer'
 
 /** Derives the running transfers and the file deletions from the records and the network state. */
 export const createScheduler = (core: Core, records: DownloadRecords, attachments: Attachments) => {
-	const {
-		services: { clock, files },
-		database,
-		device,
-		settings,
-		playerStore,
-		events,
-	} = core
+	const { database, device, settings, playerStore, events } = core
+	const { clock, files } = core.services
 	const { downloadAudio } = createTransfer(core, records)
 	const transfers = new Map<EpisodeKey, AbortController>()
 	const keysBeingDeleted = new Set<EpisodeKey>()

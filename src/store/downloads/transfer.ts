@@ -1,9 +1,9 @@
 import { throwIfAborted } from '@/helpers/async'
 import { getAudioPath, getPartialPath } from '@/helpers/downloads/paths'
 import {
+	detectAudioExtension,
 	getContentLength,
 	getValidator,
-	isTextContent,
 	parseContentRange,
 	SNIFF_BYTES,
 } from '@/helpers/downloads/responses'
@@ -21,12 +21,8 @@ export type CompletedFile = { localPath: string; size: number }
 const RESERVED_BYTES = 20 * 1024 * 1024
 
 export const createTransfer = (core: Core, records: DownloadRecords) => {
-	const {
-		services: { files },
-		database,
-		settings,
-		episodes,
-	} = core
+	const { database, settings, episodes } = core
+	const { files } = core.services
 	const { resolveFile, transferFile } = createFileFetcher(core)
 
 	/** Returns the offset to resume at, or 0 after discarding a partial file that is unusable. */
@@ -106,8 +102,9 @@ export const createTransfer = (core: Core, records: DownloadRecords) => {
 			)
 		}
 		const head = await files.readHead(path, SNIFF_BYTES)
-		if (isTextContent(head)) throw new AppError('notAudio', 'Response body is text')
-		const localPath = getAudioPath(episode, head)
+		const extension = detectAudioExtension(head, resolved.response.headers['content-type'])
+		if (!extension) throw new AppError('notAudio', 'Response body has no media signature')
+		const localPath = getAudioPath(key, extension)
 		await files.moveFile(path, localPath)
 		return { localPath, size }
 	}

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla'
 import { createKeyedMutex } from '@/helpers/async'
 import { getPodcastId } from '@/helpers/episodeKey'
 import { createRowsGuard } from '@/helpers/json'
+import { NO_VALIDATORS } from '@/helpers/library/subscription'
 import type { YieldIfBusy } from '@/types/async'
 import type { Episode, EpisodeDetails, EpisodeKey } from '@/types/episode'
 import type { Database } from '../database'
@@ -45,7 +46,7 @@ export const createEpisodes = (
 		const episodes = listBucketRows(await episodeBuckets.readBuckets(podcastId, episodeCount))
 		if (episodes.length < episodeCount) {
 			// A bucket is damaged. Without validators, the next refresh rebuilds it.
-			podcasts.updatePodcast(podcastId, { etag: null, lastModified: null, contentHash: null })
+			podcasts.updatePodcast(podcastId, NO_VALIDATORS)
 		}
 		return episodes
 	}

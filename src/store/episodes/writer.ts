@@ -71,7 +71,7 @@ export const createEpisodeWriter = (core: Core) => {
 		changedJson.forEach((json, storageKey) => database.writeJson(storageKey, json))
 		for (const storageKey of [...obsoleteKeys, ...obsoleteDetailsKeys])
 			database.removeValue(storageKey)
-		if (hasChanged) writeTitleIndex()
+		if (hasChanged || !podcasts.getStoredPodcast(podcastId)?.contentHash) writeTitleIndex()
 		const episodeKeys = episodes.map(({ key }) => key)
 		progress.setEpisodeKeys(podcastId, episodeKeys)
 		update.onCommit?.()

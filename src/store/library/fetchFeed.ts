@@ -2,7 +2,7 @@ import { MAX_DOCUMENT_BYTES } from '@/constants/limits'
 import { AppError, assertSuccessStatus, LoginRequiredError } from '@/helpers/errors'
 import { parseFeed } from '@/helpers/feed/parseFeed'
 import { hashBytes, hashText } from '@/helpers/hash'
-import { moveFeedUrl } from '@/helpers/library/subscription'
+import { moveFeedUrl, NO_VALIDATORS } from '@/helpers/library/subscription'
 import { formatIsoDate } from '@/helpers/time'
 import { hashFeedUrl, listFeedUrlHashes, parseFeedAddress } from '@/helpers/url/feedUrl'
 import type { HttpHeaders } from '@/service/http/types'
@@ -24,7 +24,6 @@ export type FetchResult = {
 }
 
 const HASH_SLICE_BYTES = 128 * 1024
-const NO_VALIDATORS = { etag: null, lastModified: null, contentHash: null }
 
 export const applyFetchResult = (podcast: Podcast, result: FetchResult): Podcast =>
 	moveFeedUrl({ ...podcast, ...result.changes }, result.feedUrl)

@@ -1,10 +1,10 @@
 import { getPodcastId, replacePodcastId } from '@/helpers/episodeKey'
 import { createKeyedMutex } from '@/helpers/async'
-import { createPodcast, mergeSubscriptions } from '@/helpers/library/subscription'
+import { createPodcast, mergeSubscriptions, UNFETCHED_FIELDS } from '@/helpers/library/subscription'
 import type { Podcast, Subscription } from '@/types/podcast'
 import type { Core } from '../core'
 import { createEpisodeWriter } from '../episodes/writer'
-import { createUnsubscriber, UNFETCHED_FIELDS } from './unsubscribe'
+import { createUnsubscriber } from './unsubscribe'
 
 /** Keeps one podcast record per feed when records arrive from elsewhere or feeds move. */
 export const createPodcastMerger = (core: Core) => {
@@ -70,9 +70,10 @@ export const createPodcastMerger = (core: Core) => {
 
 	/** An unsubscribed record of the new URL was a duplicate, so it does not unsubscribe `podcast`. */
 	const mergeAfterMove = async (podcast: Podcast): Promise<void> => {
-		for (const { id, isSubscribed } of podcasts.listMatches(podcast)) {
-			if (!isSubscribed) podcasts.updatePodcast(id, { updatedAt: 0 })
-		}
+		const timestamps = podcasts
+			.listMatches(podcast)
+			.map(({ isSubscribed, updatedAt }) => (isSubscribed ? updatedAt : updatedAt + 1))
+		podcasts.updatePodcast(podcast.id, { updatedAt: Math.max(...timestamps) })
 		await mergeDuplicates(podcast)
 	}
 

@@ -4,7 +4,7 @@ import { MAX_CONCURRENT_FEEDS } from '@/constants/limits'
 import { HOUR_MS } from '@/constants/time'
 import { coalesceCalls, createKeyedMutex, runConcurrently } from '@/helpers/async'
 import { AppError, getErrorCode } from '@/helpers/errors'
-import { formatIsoDate, getNextTimestamp } from '@/helpers/time'
+import { formatIsoDate } from '@/helpers/time'
 import { hashFeedUrl } from '@/helpers/url/feedUrl'
 import type { Login, Podcast } from '@/types/podcast'
 import type { Core } from '../core'
@@ -16,13 +16,8 @@ import { createFeedStorer } from './storeFeed'
 const CONNECTION_ERRORS = ['timeout', 'unreachable']
 
 export const createRefresher = (core: Core, { mergeAfterMove }: PodcastMerger) => {
-	const {
-		services: { clock },
-		device,
-		settings,
-		podcasts,
-		logins,
-	} = core
+	const { device, settings, podcasts, logins } = core
+	const { clock } = core.services
 	const { fetchFeed } = createFeedFetcher(core)
 	const { storeFeed } = createFeedStorer(core)
 	/** Progress of the running library refresh; `totalCount` is 0 when there is none. */
@@ -118,12 +113,8 @@ export const createRefresher = (core: Core, { mergeAfterMove }: PodcastMerger) =
 			const result = await fetchFeed({ ...podcast, feedUrl, directoryId }, { login })
 			if (!result) return
 			if (login) await logins.saveLogin(podcastId, login)
-			// The edit is newer than an earlier unsubscribe from the same address.
-			const updatedAt = getNextTimestamp(
-				Math.max(podcast.updatedAt, owner?.updatedAt ?? 0),
-				clock.getTime(),
-			)
-			const changes = { ...result.changes, directoryId, hasLogin: login !== null, updatedAt }
+
+			const changes = { ...result.changes, directoryId, hasLogin: login !== null }
 			await storeResult(podcast, { ...result, changes })
 		})
 

@@ -69,9 +69,9 @@ export const createAddressResolver = (core: Core) => {
 		try {
 			return await resolveFeedUrl(feedUrl, { ...request, login })
 		} catch (error) {
-			// A password is never downgraded to http: `login.origin` keeps its https scheme.
+			// There is no fallback to http, which would expose a private address.
 			if (hasHttpScheme(request.address) || getErrorCode(error) !== 'unreachable') throw error
-			return resolveFeedUrl(feedUrl.replace(/^https:/, 'http:'), { ...request, login })
+			throw new AppError('httpsFailed', 'Host is unreachable over https', { cause: error })
 		}
 	}
 

@@ -1,6 +1,6 @@
 import { mergeEpisodes, type MergeResult } from '@/helpers/library/mergeEpisodes'
 import { getEffectiveDate, sortEpisodes } from '@/helpers/library/sortEpisodes'
-import { formatIsoDate } from '@/helpers/time'
+import { findLatestDate, formatIsoDate } from '@/helpers/time'
 import type { Feed } from '@/types/feed'
 import type { Podcast } from '@/types/podcast'
 import type { Core } from '../core'
@@ -19,10 +19,15 @@ export const createFeedStorer = (core: Core) => {
 
 	const emitPublishedEpisodes = (previous: Podcast | undefined, { addedEpisodes }: MergeResult) => {
 		if (!previous?.isSubscribed || !previous.lastFetchedAt) return
+		// A truncated feed can have hidden old episodes that are newer than `latestEpisodeAt`.
+		const wasTruncated = previous.fetchError === 'feedTruncated'
+		const minDate = findLatestDate([
+			previous.latestEpisodeAt,
+			wasTruncated ? previous.subscribedAt : null,
+		])
 		const episodes = addedEpisodes.filter(
 			(episode) =>
-				getEffectiveDate(episode) >= (previous.latestEpisodeAt ?? '') &&
-				!progress.getProgress(episode.key).played,
+				getEffectiveDate(episode) >= (minDate ?? '') && !progress.getProgress(episode.key).played,
 		)
 		if (episodes.length === 0) return
 		events.episodesPublished.emitEvent({

@@ -9,14 +9,8 @@ import { createFeedStorer } from './storeFeed'
 export type SubscribeResult = { podcastId: string; isNew: boolean }
 
 export const createSubscriptions = (core: Core) => {
-	const {
-		services: { clock },
-		device,
-		podcasts,
-		episodes,
-		logins,
-		playerStore,
-	} = core
+	const { device, podcasts, episodes, logins, playerStore } = core
+	const { clock } = core.services
 	const { resolveAddress } = createAddressResolver(core)
 	const { storeFeed } = createFeedStorer(core)
 	const runExclusive = createKeyedMutex()

@@ -1,18 +1,10 @@
+import { UNFETCHED_FIELDS } from '@/helpers/library/subscription'
 import { getNextTimestamp } from '@/helpers/time'
 import type { Core } from '../core'
 import { createEpisodeWriter } from '../episodes/writer'
 
-/** Makes the next fetch after subscribing again a first fetch. */
-export const UNFETCHED_FIELDS = {
-	lastFetchedAt: null,
-	etag: null,
-	lastModified: null,
-	contentHash: null,
-	fetchError: null,
-}
-
 export const createUnsubscriber = (core: Core) => {
-	const { services, podcasts, references, logins, events } = core
+	const { services, podcasts, references, logins, notices, events } = core
 	const { updateEpisodes } = createEpisodeWriter(core)
 
 	/** Removes an unsubscribed podcast's unreferenced episodes, and its login with the last one. */
@@ -40,6 +32,8 @@ export const createUnsubscriber = (core: Core) => {
 			if (!podcast?.isSubscribed) return
 			const updatedAt = getNextTimestamp(podcast.updatedAt, services.clock.getTime())
 			podcasts.updatePodcast(podcastId, { ...UNFETCHED_FIELDS, isSubscribed: false, updatedAt })
+			// A pending Undo could restore entries of this podcast.
+			notices.dismissNotice()
 			events.podcastUnsubscribed.emitEvent({ podcastId, isRemote: false })
 			await prunePodcast(podcastId)
 		},

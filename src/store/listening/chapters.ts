@@ -35,14 +35,8 @@ const getStorageKey = (key: EpisodeKey) => `skipped-chapters/${key}`
 
 /** The chapters of the episode in the player. */
 export const createChapters = (core: Core, { attachments, downloads, player }: Dependencies) => {
-	const {
-		services: { files },
-		database,
-		device,
-		episodes,
-		progress,
-		events,
-	} = core
+	const { database, device, episodes, progress, events } = core
+	const { files } = core.services
 	const store = createStore(() => EMPTY_STATE)
 	const getPlayerKey = () => player.store.getState().episode?.key
 

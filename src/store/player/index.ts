@@ -2,7 +2,7 @@ import { clamp, round } from 'es-toolkit'
 import { MAX_SPEED, MIN_SPEED, SKIP_BACK_SEC, SKIP_FORWARD_SEC } from '@/constants/playback'
 import { createEmitter } from '@/helpers/emitter'
 import { AppError } from '@/helpers/errors'
-import { isInLastSecond, isInOutro } from '@/helpers/playback/bounds'
+import { clampBeforeEnd, isInLastSecond, isInOutro } from '@/helpers/playback/bounds'
 import { getResumePosition } from '@/helpers/playback/progress'
 import type { Episode, EpisodeKey } from '@/types/episode'
 import type { Artwork } from '../artwork'
@@ -20,7 +20,6 @@ type Dependencies = { library: Library; queue: Queue; downloads: Downloads; artw
 
 export const createPlayer = (core: Core, { library, queue, downloads, artwork }: Dependencies) => {
 	const {
-		services: { audio },
 		playerStore: store,
 		notices,
 		settings,
@@ -30,6 +29,7 @@ export const createPlayer = (core: Core, { library, queue, downloads, artwork }:
 		preferences,
 		events,
 	} = core
+	const { audio } = core.services
 	const persistence = createPlayerPersistence(core)
 	const { canPlay, findNextEpisode } = createNextEpisodeFinder(core, library, downloads)
 	const positionAdvanced = createEmitter<number>()
@@ -73,7 +73,7 @@ export const createPlayer = (core: Core, { library, queue, downloads, artwork }:
 		isFinishing = false
 		persistence.setSavedPosition(positionSec)
 		store.setState({ episode, isPlaying, positionSec, durationSec: record.durationSec, speed })
-		if (startSec !== undefined) persistence.savePosition()
+		if (startSec !== undefined && startSec !== getResumePosition(record)) persistence.savePosition()
 		await Promise.all([session.loadEpisode(), updateLockScreen(episode)])
 	}
 
@@ -90,9 +90,12 @@ export const createPlayer = (core: Core, { library, queue, downloads, artwork }:
 	const startNextEpisode = async (finished: Episode, queueKeys: EpisodeKey[]) => {
 		const ownRequestId = ++requestId
 		const next = await findNextEpisode(finished, queueKeys).catch(() => undefined)
-		if (ownRequestId === requestId && next)
-			notices.reportFailure(startEpisode(next, store.getState().isPlaying))
-		else if (ownRequestId === requestId) closePlayer()
+		if (ownRequestId === requestId && next) {
+			const startSec = getResumePosition(progress.getProgress(next.key))
+			notices.reportFailure(startEpisode(next, store.getState().isPlaying, startSec))
+		} else if (ownRequestId === requestId) {
+			closePlayer()
+		}
 		events.episodeFinished.emitEvent(finished)
 	}
 
@@ -145,19 +148,20 @@ export const createPlayer = (core: Core, { library, queue, downloads, artwork }:
 
 	/** Moves the player to the stored progress of its episode, without a new timestamp. */
 	const applyStoredProgress = (): void => {
-		const { episode } = store.getState()
+		const { episode, isPlaying, durationSec } = store.getState()
 		if (!episode || isFinishing) return
 		const record = progress.getProgress(episode.key)
-		persistence.setSavedPosition(getResumePosition(record))
-		session.setPosition(getResumePosition(record))
-		if (record.played && record.tailPositionSec === null) closePlayer()
+		const positionSec = clampBeforeEnd(getResumePosition(record), durationSec)
+		persistence.setSavedPosition(positionSec)
+		session.setPosition(positionSec)
+		if (!isPlaying && record.played && record.tailPositionSec === null) closePlayer()
 	}
 
 	// Merged progress never moves the playing episode; saving again keeps its position the latest.
 	progress.recordsMerged.addListener((records) => {
-		const { episode, isPlaying } = store.getState()
+		const { episode } = store.getState()
 		if (!episode || isFinishing || !records.has(episode.key)) return
-		if (isPlaying) persistence.savePosition()
+		if (session.isSounding()) persistence.savePosition()
 		else applyStoredProgress()
 	})
 

@@ -11,18 +11,15 @@ import type { Downloads } from '../downloads'
 const LOAD_TIMEOUT_MS = 30 * SECOND_MS
 
 export const createAudioLoader = (core: Core, downloads: Downloads) => {
-	const {
-		services: { audio, clock, files, http },
-		device,
-		logins,
-	} = core
+	const { device, logins } = core
+	const { audio, clock, files, http } = core.services
 
 	const getStreamSource = async (
 		url: string,
 		podcastId: string,
 		signal: AbortSignal,
 	): Promise<AudioSource> => {
-		const login = await logins.getLogin(podcastId)
+		const login = await logins.getLogin(podcastId, url)
 		if (!login) return { uri: parseHttpUrl(url)?.href ?? url, headers: http.getBaseHeaders(url) }
 		// The native players forward headers on a redirect, which would leak the password.
 		const { status, finalUrl } = await http.sendRequest({ url, login, signal, maxBytes: 0 })
@@ -42,7 +39,9 @@ export const createAudioLoader = (core: Core, downloads: Downloads) => {
 	/** Loads the first source that works: the downloaded file, then each stream URL. */
 	const loadAudio = async (episode: Episode, signal: AbortSignal) => {
 		const localPath = downloads.getLocalPath(episode.key)
-		const streamUrls = device.isOnline() ? listMediaUrls(episode.enclosureUrl) : []
+		// A refresh can have changed the URL since `episode` entered the player.
+		const { enclosureUrl } = (await core.episodes.loadEpisode(episode.key)) ?? episode
+		const streamUrls = device.isOnline() ? listMediaUrls(enclosureUrl) : []
 		let cause: unknown
 		for (const location of localPath ? [localPath, ...streamUrls] : streamUrls) {
 			const isStream = location !== localPath

@@ -18,16 +18,8 @@ const isStoredPlayer = createTypeGuard(
 
 /** Stores the player's episode and position. Nothing is stored for an episode of a preview. */
 export const createPlayerPersistence = (core: Core) => {
-	const {
-		services: { clock },
-		database,
-		device,
-		podcasts,
-		episodes,
-		progress,
-		references,
-		playerStore,
-	} = core
+	const { database, device, podcasts, episodes, progress, references, playerStore } = core
+	const { clock } = core.services
 	let savedPositionSec = 0
 	let savedPlayerJson = ''
 

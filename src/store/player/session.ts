@@ -1,10 +1,15 @@
 import { SECOND_MS } from '@/constants/time'
 import { throwIfAborted } from '@/helpers/async'
 import { getErrorCode } from '@/helpers/errors'
-import { getStartPosition, isInLastSecond } from '@/helpers/playback/bounds'
-import { isPastPlayedThreshold } from '@/helpers/playback/progress'
+import {
+	clampBeforeEnd,
+	getStartPosition,
+	isCutOff,
+	isSubstituteAudio,
+} from '@/helpers/playback/bounds'
 import type { AudioStatus } from '@/service/audio/types'
 import { createRestartableTimer } from '@/service/clock'
+import type { Episode } from '@/types/episode'
 import type { ErrorCode } from '@/types/errors'
 import type { Core } from '../core'
 import type { Downloads } from '../downloads'
@@ -27,17 +32,13 @@ export const createAudioSession = (
 	downloads: Downloads,
 	callbacks: SessionCallbacks,
 ) => {
-	const {
-		services: { audio, clock },
-		playerStore,
-		preferences,
-		progress,
-	} = core
+	const { playerStore, preferences } = core
+	const { audio, clock } = core.services
 	const { loadAudio } = createAudioLoader(core, downloads)
 	const stallTimer = createRestartableTimer(clock, () => recoverFromFailure('playbackFailed'))
 	let phase: 'unloaded' | 'loading' | 'loaded' = 'unloaded'
 	let loadController = new AbortController()
-	let pendingSeekCount = 0
+	let pendingSeek: Promise<void> | null = null
 	let hadFileAtLoad = false
 	let isStream = false
 	let hasStatusSinceLoad = false
@@ -50,6 +51,7 @@ export const createAudioSession = (
 	/** Status events are ignored from here until the next load completes. */
 	const detachSource = (): void => {
 		loadController.abort()
+		pendingSeek = null
 		stallTimer.stopTimer()
 		if (phase !== 'unloaded') audio.pausePlayback()
 		phase = 'unloaded'
@@ -61,6 +63,35 @@ export const createAudioSession = (
 		if (!isPlaying) return
 		audio.startPlayback()
 		stallTimer.startTimer(STALL_TIMEOUT_MS)
+	}
+
+	const seekToStart = async (episode: Episode, durationSec: number | null, signal: AbortSignal) => {
+		const { positionSec: requestedSec, durationSec: knownSec } = playerStore.getState()
+		const reachableSec = clampBeforeEnd(requestedSec, durationSec)
+		if (
+			isStream &&
+			reachableSec < requestedSec &&
+			isSubstituteAudio(durationSec, knownSec ?? episode.durationSec)
+		) {
+			throw new Error(`positionSec ${requestedSec} is past durationSec ${durationSec}`)
+		}
+		const startSec = getStartPosition(
+			reachableSec,
+			durationSec,
+			preferences.getPrefs(episode.podcastId),
+		)
+		if (startSec !== requestedSec) callbacks.onStartPosition(startSec)
+		playerStore.setState({ durationSec, positionSec: startSec })
+
+		stallTimer.startTimer(STALL_TIMEOUT_MS)
+		// The user can seek again while a seek is pending.
+		let enginePositionSec = 0
+		while (enginePositionSec !== playerStore.getState().positionSec) {
+			enginePositionSec = playerStore.getState().positionSec
+			await audio.setPosition(enginePositionSec)
+			throwIfAborted(signal)
+		}
+		stallTimer.stopTimer()
 	}
 
 	const loadEpisode = async (): Promise<void> => {
@@ -76,27 +107,8 @@ export const createAudioSession = (
 			const loaded = await loadAudio(episode, signal)
 			throwIfAborted(signal)
 			isStream = loaded.isStream
-			const { durationSec } = loaded
-			const requestedSec = playerStore.getState().positionSec
-			if (requestedSec > 0 && isInLastSecond(requestedSec, durationSec)) {
-				if (progress.getProgress(episode.key).played) return callbacks.onEnd()
-				// The host can serve a short notice in place of the episode, which must not finish it.
-				throw new Error(`positionSec ${requestedSec} is past durationSec ${durationSec}`)
-			}
-			const startSec = getStartPosition(
-				requestedSec,
-				durationSec,
-				preferences.getPrefs(episode.podcastId),
-			)
-			if (startSec !== requestedSec) callbacks.onStartPosition(startSec)
-			playerStore.setState({ durationSec, positionSec: startSec })
-
-			// The user can seek again while a seek is pending.
-			for (let enginePositionSec = 0; enginePositionSec !== playerStore.getState().positionSec;) {
-				enginePositionSec = playerStore.getState().positionSec
-				await audio.setPosition(enginePositionSec)
-				throwIfAborted(signal)
-			}
+			await seekToStart(episode, loaded.durationSec, signal)
+			throwIfAborted(signal)
 			phase = 'loaded'
 			hasStatusSinceLoad = false
 			applyPlayingState()
@@ -132,11 +144,10 @@ export const createAudioSession = (
 		if (state === 'failed') return recoverFromFailure('playbackFailed')
 		if (state === 'buffering') return playerStore.setState({ isBuffering: true })
 		if (state === 'finished') {
-			const isCutOff =
-				isStream &&
-				current.durationSec !== null &&
-				!isPastPlayedThreshold(Math.max(positionSec, current.positionSec), current.durationSec)
-			return isCutOff ? recoverFromFailure('playbackFailed') : callbacks.onEnd()
+			const endPositionSec = Math.max(positionSec, current.positionSec)
+			return isStream && isCutOff(endPositionSec, current.durationSec)
+				? recoverFromFailure('playbackFailed')
+				: callbacks.onEnd()
 		}
 
 		const isPlaying = state === 'playing'
@@ -154,7 +165,7 @@ export const createAudioSession = (
 	}
 
 	audio.addListener((status) => {
-		if (phase === 'loaded' && pendingSeekCount === 0) applyStatus(status)
+		if (phase === 'loaded' && !pendingSeek) applyStatus(status)
 		clock.runDueTimers()
 	})
 
@@ -162,6 +173,7 @@ export const createAudioSession = (
 		loadEpisode,
 		detachSource,
 		pauseAudio,
+		isSounding: (): boolean => phase === 'loaded' && playerStore.getState().isPlaying,
 		hasSource: (): boolean => phase !== 'unloaded' && !playerStore.getState().errorCode,
 		resumeAudio: async (): Promise<void> => {
 			const needsLoad = phase === 'unloaded' || playerStore.getState().errorCode || hasNewFile()
@@ -176,11 +188,11 @@ export const createAudioSession = (
 		setPosition: (positionSec: number): void => {
 			playerStore.setState({ positionSec })
 			if (phase !== 'loaded') return
-			pendingSeekCount++
-			audio
-				.setPosition(positionSec)
-				.finally(() => pendingSeekCount--)
-				.catch(() => recoverFromFailure('playbackFailed'))
+			const seek = audio.setPosition(positionSec).catch(() => recoverFromFailure('playbackFailed'))
+			pendingSeek = seek
+			void seek.then(() => {
+				if (pendingSeek === seek) pendingSeek = null
+			})
 		},
 	}
 }

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla'
 import { createKeyedMutex } from '@/helpers/async'
 import { createEmitter } from '@/helpers/emitter'
 import { getPodcastId } from '@/helpers/episodeKey'
+import { NO_VALIDATORS } from '@/helpers/library/subscription'
 import { completeProgress, EMPTY_PROGRESS, isNewerProgress } from '@/helpers/playback/progress'
 import { findLatestDate } from '@/helpers/time'
 import type { EpisodeKey } from '@/types/episode'
@@ -41,6 +42,8 @@ export const createProgress = (database: Database, podcasts: Podcasts, titleInde
 				titleIndex.findKeys(podcastId),
 			])
 			loaded.set(podcastId, { records, episodeKeys: new Set(keys) })
+			const isIndexDamaged = keys.length < (podcasts.getStoredPodcast(podcastId)?.episodeCount ?? 0)
+			if (isIndexDamaged) podcasts.updatePodcast(podcastId, NO_VALIDATORS)
 			notifySelectors()
 		})
 
@@ -100,6 +103,7 @@ export const createProgress = (database: Database, podcasts: Podcasts, titleInde
 			loaded.get(podcastId)?.records ?? storage.readRecords(podcastId),
 		/** False for an episode of a preview. */
 		isEpisodeStored: (key: EpisodeKey): boolean =>
+			podcasts.getStoredPodcast(getPodcastId(key))?.isSubscribed ||
 			requireLoaded(getPodcastId(key)).episodeKeys.has(key),
 		setEpisodeKeys: (podcastId: string, keys: EpisodeKey[]): void => {
 			requireLoaded(podcastId).episodeKeys = new Set(keys)

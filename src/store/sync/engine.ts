@@ -33,9 +33,9 @@ export const createSyncEngine = (core: Core, library: Library, syncStore: SyncSt
 		}
 
 		const hasOutgoing = subscriptions.length > 0 || outgoing.size > 0
-		if (shouldUpload && hasOutgoing && settings.getSettings().syncEnabled) {
+		if (!settings.getSettings().syncEnabled) syncedPodcastIds.clear()
+		else if (shouldUpload && hasOutgoing)
 			await syncStore.write({ subscriptions, progress: outgoing })
-		}
 		return { hasUnreadableValue: cloud.hasUnreadableValue }
 	}
 

@@ -21,15 +21,8 @@ const PLAYING_SYNC_INTERVAL_MS = 30 * SECOND_MS
 
 /** Decides when to sync, and holds the status that Settings shows. */
 export const createSync = (core: Core, library: Library) => {
-	const {
-		services: { cloud, clock },
-		device,
-		settings,
-		podcasts,
-		progress,
-		playerStore,
-		events,
-	} = core
+	const { device, settings, podcasts, progress, playerStore, events } = core
+	const { cloud, clock } = core.services
 	const syncStore = cloud && createSyncStore(cloud, device.yieldIfBusy)
 	const engine = syncStore && createSyncEngine(core, library, syncStore)
 	const store = createStore<SyncState>(() => ({

@@ -17,7 +17,7 @@ import type { BackupDependencies } from './backupWriter'
 /** Merges a backup into the library. It adds, and never removes or overrides a local choice. */
 export const createBackupRestorer = (
 	core: Core,
-	{ library, queue, travel, bookmarks }: BackupDependencies,
+	{ library, queue, travel, downloads, bookmarks }: BackupDependencies,
 ) => {
 	const { services, device, settings, podcasts, preferences, progress } = core
 	const { addEpisodes } = createEpisodeWriter(core)
@@ -55,7 +55,11 @@ export const createBackupRestorer = (
 		const names = BACKUP_SETTING_NAMES.filter(
 			(name) => settings.getSettings()[name] === DEFAULT_SETTINGS[name],
 		)
-		settings.updateSettings(pick(backedUp, names))
+		// Where there are downloads, a default can be a choice, and auto-delete could remove them.
+		const hasDownloads = downloads.listKeys().length > 0
+		settings.updateSettings(
+			pick(backedUp, hasDownloads ? names.filter((name) => name === 'sortMode') : names),
+		)
 	}
 
 	const restoreBackup = async (backup: Backup): Promise<void> => {

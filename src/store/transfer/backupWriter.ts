@@ -8,8 +8,10 @@ import {
 } from '@/helpers/backup/format'
 import { pickSubscription } from '@/helpers/library/subscription'
 import { formatIsoDate } from '@/helpers/time'
+import { removeCredentials } from '@/helpers/url/httpUrl'
 import type { Podcast } from '@/types/podcast'
 import type { Core } from '../core'
+import type { Downloads } from '../downloads'
 import type { Library } from '../library'
 import type { Bookmarks } from '../listening/bookmarks'
 import type { Queue } from '../queue'
@@ -19,6 +21,7 @@ export type BackupDependencies = {
 	library: Library
 	queue: Queue
 	travel: Travel
+	downloads: Downloads
 	bookmarks: Bookmarks
 }
 
@@ -34,7 +37,10 @@ export const createBackupWriter = (
 	const serializePodcast = (podcast: Podcast): Promise<string> => {
 		const header: Omit<BackupPodcast, 'progress'> = {
 			subscription: pickSubscription(podcast),
-			metadata: pick(podcast, BACKUP_METADATA_NAMES),
+			metadata: {
+				...pick(podcast, BACKUP_METADATA_NAMES),
+				artworkUrl: podcast.artworkUrl && removeCredentials(podcast.artworkUrl),
+			},
 			prefs: preferences.getCustomPrefs(podcast.id) ?? null,
 		}
 		const headerJson = JSON.stringify(header)
@@ -72,7 +78,10 @@ export const createBackupWriter = (
 				createdAt: formatIsoDate(services.clock.getTime()),
 				settings: pick(settings.getSettings(), BACKUP_SETTING_NAMES),
 				...lists,
-				episodes: await episodes.loadEpisodes([...keys]),
+				episodes: (await episodes.loadEpisodes([...keys])).map((episode) => ({
+					...episode,
+					enclosureUrl: removeCredentials(episode.enclosureUrl),
+				})),
 			},
 			podcastJsons,
 		)

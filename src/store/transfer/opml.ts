@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit'
 import { createStore } from 'zustand/vanilla'
 import { MAX_CONCURRENT_FEEDS } from '@/constants/limits'
 import { runConcurrently } from '@/helpers/async'
@@ -31,12 +32,8 @@ const INITIAL_STATE = {
 }
 
 export const createOpmlTransfer = (core: Core, library: Library) => {
-	const {
-		services: { documents },
-		device,
-		episodes,
-		progress,
-	} = core
+	const { device, episodes, progress } = core
+	const { clock, documents } = core.services
 	const store = createStore(() => INITIAL_STATE)
 	let controller = new AbortController()
 
@@ -49,7 +46,9 @@ export const createOpmlTransfer = (core: Core, library: Library) => {
 		])
 		const records: ProgressMap = new Map()
 		matchEpisodes(listened, stored).forEach(({ key }, { played, positionSec, updatedAt }) => {
-			const timestamp = updatedAt ? Date.parse(updatedAt) : OLDEST_TIMESTAMP
+			const timestamp = updatedAt
+				? clamp(Date.parse(updatedAt), OLDEST_TIMESTAMP, clock.getTime())
+				: OLDEST_TIMESTAMP
 			records.set(key, createExternalProgress(played, played ? 0 : positionSec, timestamp))
 		})
 		progress.mergeRecords(podcastId, records)

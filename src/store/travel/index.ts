@@ -49,11 +49,13 @@ export const createTravel = (core: Core, { queue, downloads, player }: Dependenc
 			queue.replaceWithUndo(list.listKeys())
 			await player.playEpisode(firstKey)
 		},
-		retryMissingFiles: (): void => {
-			const keys = list
-				.listKeys()
-				.filter((key) => downloads.getDownload(key)?.error === 'fileMissing')
-			keys.forEach(downloads.resumeDownload)
+		downloadMissingFiles: async (): Promise<void> => {
+			const keys = list.listKeys().filter((key) => {
+				const download = downloads.getDownload(key)
+				return !download || download.error === 'fileMissing'
+			})
+			await progress.loadForEpisodes(keys)
+			downloads.enqueueDownloads(keys, 'travel')
 		},
 	}
 }

@@ -124,8 +124,7 @@ export const createDriver = async (
 		},
 		listAudioFiles: () => page.evaluate(() => inglenook.app.services.files.listFiles('audio')),
 
-		dismissNotice: () =>
-			page.evaluate(() => inglenook.app.notices.store.setState({ notice: null })),
+		dismissNotice: () => page.evaluate(() => inglenook.app.notices.dismissNotice()),
 
 		submitTestLogin: async (password = TEST_LOGIN.password) => {
 			await root.getByRole('textbox', { name: 'Name', exact: true }).fill(TEST_LOGIN.username)

@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib'
 import { range } from 'es-toolkit'
 import { HOUR_MS } from '@/constants/time'
 import { createAudioBytes, createAudioResource, createRedirect } from '../../support/fakeInternet'
@@ -49,6 +50,8 @@ test.each([
 		'notAudio',
 		{ headers: { 'content-type': 'audio/mpeg' }, body: '\n<!DOCTYPE html><p>Accès Wi-Fi</p>' },
 	],
+	['a compressed web page', 'notAudio', { body: gzipSync('<html></html>') }],
+	['a UTF-16 web page', 'notAudio', { body: Buffer.from('\ufeff<html></html>', 'utf16le') }],
 	['an empty body', 'downloadIncomplete', { body: '' }],
 	[
 		'a body that is always short',

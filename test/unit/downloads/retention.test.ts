@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit'
 import { DAY_MS } from '@/constants/time'
 import { waitForIdle } from '../../support/fakeClock'
+import { createFeedXml, getFeedUrl } from '../../support/feeds'
 import { getId, getKey, launchWithFeeds } from '../../support/testDevice'
 
 const KEY = getKey('a', 1)
@@ -121,4 +122,14 @@ describe('auto-download', () => {
 			expect(listDownloadedNumbers()).toEqual([4, 5])
 		})
 	})
+})
+
+test('the rest of a truncated first fetch is not auto-downloaded', async () => {
+	app = await launchWithFeeds()
+	const xml = createFeedXml('a', [1, 2, 3, 4, 5, 6])
+	app.internet.resources.set(getFeedUrl('a'), { body: xml.slice(0, xml.indexOf('guid-3')) })
+	await app.library.subscribeToAddress({ address: getFeedUrl('a') })
+	app.preferences.updatePrefs(getId('a'), { autoDownload: true })
+	await app.refreshFeed('a', [1, 2, 3, 4, 5, 6])
+	expect(app.downloads.listKeys()).toHaveLength(0)
 })

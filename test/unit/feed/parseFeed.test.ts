@@ -140,12 +140,15 @@ describe('documents', () => {
 	test.each([
 		['One two three', 'One\r\ntwo\r\nthree', 'One two three'],
 		['One…', 'One two three', 'One two three'],
-	])('of the description %j and the summary %j, the notes are %j', async (description, summary, notesXml) => {
-		const content = `<description>${description}</description><itunes:summary>${summary}</itunes:summary>`
-		expect(await parseItems(content + ENCLOSURE)).toMatchObject([{ details: { notesXml } }])
-	})
+	])(
+		'of the description %j and the summary %j, the notes are %j',
+		async (description, summary, notesXml) => {
+			const content = `<description>${description}</description><itunes:summary>${summary}</itunes:summary>`
+			expect(await parseItems(content + ENCLOSURE)).toMatchObject([{ details: { notesXml } }])
+		},
+	)
 
-test('keeps notes with hundreds of unclosed tags', async () => {
+	test('keeps notes with hundreds of unclosed tags', async () => {
 		const [episode] = await parseItems(
 			`<description>${'line<br>'.repeat(300)}</description>${ENCLOSURE}`,
 		)

@@ -134,10 +134,11 @@ test('a feed that moves to a once unsubscribed address stays subscribed', async 
 	expect(app.podcasts.listAll()).toMatchObject([{ id: getId('a'), isSubscribed: true }])
 })
 
-test('an address without a scheme falls back to http', async () => {
+test('an address without a scheme is never sent over http', async () => {
 	app.internet.resources.set('http://plain.test/feed', { body: createFeedXml('plain') })
-	const { podcastId } = await app.library.subscribeToAddress({ address: 'plain.test/feed' })
-	expect(app.podcasts.getPodcast(podcastId).feedUrl).toBe('http://plain.test/feed')
+	await expect(
+		app.library.subscribeToAddress({ address: 'plain.test/feed' }),
+	).rejects.toMatchObject({ code: 'httpsFailed' })
 })
 
 test('an Apple Podcasts link resolves through the directory', async () => {

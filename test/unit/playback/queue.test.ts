@@ -120,3 +120,11 @@ test('Undo reverses a scrub that finished the episode', async () => {
 	expect(app.progress.getProgress(A)).toMatchObject({ played: false, positionSec: 600 })
 	expect(getPlayerKey()).toBe(A)
 })
+
+test('the queue resumes an episode from its tail position', async () => {
+	app.audio.state.durationSec = 14_400
+	await app.playUntil(A, 13_800)
+	await app.playUntil(UNQUEUED, 14_400)
+	await app.audio.playFor(6)
+	expect(app.audio.state.positionSec).toBeGreaterThan(13_800)
+})

@@ -1,6 +1,7 @@
 import { isString, range } from 'es-toolkit'
 import { createDatabase } from '@/store/database'
 import { createFakeClock, waitForIdle } from '../../support/fakeClock'
+import { expectWholeLibrary, fillLibrary } from '../../support/sampleLibrary'
 import { createFakeStorage, getId, getKey, launchWithFeeds } from '../../support/testDevice'
 
 const EPISODE_DATA_KEY = /^(episodes|details|titles|progress)\//
@@ -143,3 +144,26 @@ test('a launch whose read failed can be retried', async () => {
 	await app.launchApp()
 	expect(app.podcasts.listSubscribed()).toHaveLength(1)
 })
+
+test('a damaged title index is rebuilt by the next refresh', async () => {
+	const original = await launchWithFeeds('a')
+	original.disk.values.set(`titles/${getId('a')}`, '{damaged')
+	const app = await original.relaunchApp()
+	await app.progress.loadPodcast(getId('a'))
+	await app.library.refreshLibrary()
+	expect(await app.titleIndex.findKeys(getId('a'))).toHaveLength(3)
+})
+
+test.each(['progress/', 'downloads/', 'queue', 'bookmarks/'])(
+	'damaged values under %s are repaired',
+	async (prefix) => {
+		const original = await launchWithFeeds()
+		await fillLibrary(original)
+		for (const key of original.disk.values.keys())
+			if (key.startsWith(prefix)) original.disk.values.set(key, '{damaged')
+		const app = await original.relaunchApp()
+		await app.completeDownloads()
+		await expectWholeLibrary(app)
+		expect(app.travel.countReady()).toBe(1)
+	},
+)

@@ -1,4 +1,4 @@
-import { maxBy, pick } from 'es-toolkit'
+import { maxBy, partition, pick } from 'es-toolkit'
 import fc from 'fast-check'
 import { DAY_MS, HOUR_MS } from '@/constants/time'
 import { createEpisodeKey } from '@/helpers/episodeKey'
@@ -79,7 +79,16 @@ const ACTIONS = {
 	mark: createProgressAction((app, key, value) => app.playedMarks.markEpisode(key, value % 3 > 0)),
 	disconnect: (_world, app) => setOnline(app, false),
 	connect: (_world, app) => setOnline(app, true),
-	refresh: (_world, app) => app.library.refreshLibrary(),
+	refresh: async (world, app) => {
+		// A device that shows the podcast keeps it when its unsubscribed duplicate is merged in.
+		const [[kept], [duplicate]] = partition(
+			listPodcasts(app, 'a'),
+			({ isSubscribed }) => isSubscribed,
+		)
+		if (kept?.feedUrl === getFeedUrl('a') && duplicate)
+			logAction(world, 'a', { isSubscribed: true, updatedAt: duplicate.updatedAt + 1 })
+		await app.library.refreshLibrary()
+	},
 	moveFeed: (world) => {
 		world.hasMoved = true
 		world.internet.resources.set(getFeedUrl('a'), createRedirect(301, getFeedUrl('moved')))
@@ -120,7 +129,7 @@ test('three devices converge on the latest action for every record', async () =>
 				for (const app of world.apps) app.clock.skipTime(1000)
 			}
 			for (const app of world.apps) await setOnline(app, true)
-			for (const app of world.apps) await app.library.refreshLibrary().then(waitForIdle)
+			for (const app of world.apps) await ACTIONS.refresh(world, app).then(waitForIdle)
 
 			for (const name of FEED_NAMES.filter((name) => world.actionsByRecord.has(name))) {
 				const podcasts = world.apps.map((app) =>

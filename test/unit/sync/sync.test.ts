@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@/constants/time'
+import { HOUR_MS, MINUTE_MS } from '@/constants/time'
 import { createMemoryCloud } from '../../../dev/memoryCloud'
 import { START_TIME, waitForIdle } from '../../support/fakeClock'
 import { createFakeInternet, createRedirect } from '../../support/fakeInternet'
@@ -169,4 +169,46 @@ test.each([
 	expect(cloud.state.values).toEqual(values)
 	expect(phone.progress.getProgress(KEY).positionSec).toBe(700)
 	expect(phone.sync.store.getState().errorCode).toBe('cloudValueUnreadable')
+})
+
+test('a move to the URL of an unsubscribed duplicate keeps the subscription and download', async () => {
+	await phone.completeDownloads(KEY)
+	await phone.subscribeToFeed('new')
+	await phone.library.unsubscribeFromPodcast(getId('new'))
+	await waitForIdle()
+	internet.resources.set(getFeedUrl('a'), createRedirect(301, getFeedUrl('new')))
+	await phone.library.refreshLibrary()
+	await waitForIdle()
+	expect([phone.podcasts.listSubscribed().length, phone.listAudioPaths().length]).toEqual([1, 1])
+})
+
+test('a newer position that arrives while the audio loads is kept', async () => {
+	jest.spyOn(tablet.audio, 'loadSource').mockImplementation(() => new Promise(() => {}))
+	void tablet.player.playEpisode(KEY)
+	await waitForIdle()
+	await pauseAt(phone, 900)
+	await tablet.clock.advanceTime(MINUTE_MS)
+	expect(phone.progress.getProgress(KEY).positionSec).toBe(900)
+})
+
+test('a synced position past the local duration does not finish the paused episode', async () => {
+	tablet.audio.state.durationSec = 1600
+	await pauseAt(tablet, 100)
+	await pauseAt(phone, 1650)
+	tablet.audio.emitStatus()
+	await waitForIdle()
+	expect(phone.progress.getProgress(KEY)).toMatchObject({ played: false, positionSec: 1650 })
+})
+
+test('progress is uploaded after sync was switched off during a pass and on again', async () => {
+	const { getValues } = phone.services.cloud
+	jest.spyOn(phone.services.cloud, 'getValues').mockImplementationOnce(() => {
+		void phone.sync.setEnabled(false)
+		return getValues()
+	})
+	await phone.playedMarks.markEpisode(KEY, true)
+	await waitForIdle()
+	await phone.sync.setEnabled(true)
+	await waitForIdle()
+	expect((await tablet.loadProgress(KEY)).played).toBe(true)
 })

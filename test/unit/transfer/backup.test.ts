@@ -74,17 +74,17 @@ describe("the copy in the device's backup", () => {
 
 	test('is offered when there is no library', async () => {
 		const app = await launchRestoredDevice()
-		await app.backup.restoreBackup(app.backup.store.getState().offer)
+		await app.backupCopy.acceptOffer(app.backupCopy.store.getState().offer)
 		await expectWholeLibrary(app)
 	})
 
 	test('is not offered when there is a library', async () => {
-		expect((await source.relaunchApp()).backup.store.getState().offer).toBeNull()
+		expect((await source.relaunchApp()).backupCopy.store.getState().offer).toBeNull()
 	})
 
 	test('is not replaced by an empty library', async () => {
 		const app = await launchRestoredDevice()
-		app.backup.declineOffer()
+		app.backupCopy.declineOffer()
 		app.settings.updateSettings({ sortMode: 'recent' })
 		await app.setForeground(false)
 		expect(app.disk.files.get('backup.json')).toBe(source.disk.files.get('backup.json'))
