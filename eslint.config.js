@@ -34,7 +34,11 @@ module.exports = defineConfig([
 		rules: {
 			...typescript.configs.recommended.at(-1).rules,
 			'@typescript-eslint/consistent-type-imports': 'error',
-			'@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+			'@typescript-eslint/no-unused-vars': [
+				'error',
+				{ ignoreRestSiblings: true, argsIgnorePattern: '^_' },
+			],
+			'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
 		},
 	},
 	{

@@ -60,5 +60,3 @@ export const createDevice = ({ network, lifecycle, clock }: Services) => {
 		loadState: async (): Promise<void> => store.setState(await network.getState()),
 	}
 }
-
-export type Device = ReturnType<typeof createDevice>

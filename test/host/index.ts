@@ -117,5 +117,3 @@ export const startPodcastHost = async (port = 0) => {
 			void shows.find((show) => show.slug === slug)?.episodeTitles.unshift(title),
 	}
 }
-
-export type PodcastHost = Awaited<ReturnType<typeof startPodcastHost>>

@@ -158,7 +158,7 @@ export const SAMPLE_SHOWS: SampleShow[] = [
 	},
 ]
 
-export const CHAPTER_TITLES = [
+const CHAPTER_TITLES = [
 	'Welcome',
 	'Setting out',
 	'The long way round',

@@ -1,6 +1,6 @@
 import type { SampleShow } from './shows'
 
-export const CUE_SEC = 6
+const CUE_SEC = 6
 
 const SENTENCES = [
 	'We set out a little after seven, while the path was still wet.',

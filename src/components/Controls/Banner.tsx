@@ -9,7 +9,7 @@ import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
-export type BannerAction = { label: string; onPress: () => void }
+type BannerAction = { label: string; onPress: () => void }
 
 type BannerProps = { text: string; icon?: IconName; actions?: BannerAction[]; isFloating?: boolean }
 
@@ -26,7 +26,7 @@ export const Banner = ({ text, icon, actions = [], isFloating }: BannerProps) =>
 				isFloating && [styles.floating, floatingStyle],
 			]}
 		>
-			<View style={styles.message}>
+			<View style={[styles.message, actions.length > 1 && styles.fullWidth]}>
 				{icon && <Icon name={icon} size={18} color="accent" />}
 				<Text variant="detail" style={layoutStyles.shrink}>
 					{text}
@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
 		paddingHorizontal: spacing.lg,
 		borderRadius: radius.large,
 	},
+	fullWidth: { flexBasis: '100%', paddingBottom: 0 },
 	floating: { ...layoutStyles.shadow, borderWidth: StyleSheet.hairlineWidth },
 	message: {
 		...layoutStyles.row,

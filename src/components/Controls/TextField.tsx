@@ -47,7 +47,7 @@ export const SearchField = (props: FieldProps) => {
 	const { t } = useTranslation()
 	const palette = usePalette()
 	return (
-		<View style={[styles.box, { backgroundColor: palette.card }]}>
+		<View style={[styles.box, styles.searchBox, { backgroundColor: palette.card }]}>
 			<Icon name="search" size={18} color="quiet" />
 			<Input
 				role="searchbox"
@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
 		paddingLeft: spacing.md,
 		borderRadius: radius.large,
 	},
+	searchBox: { marginHorizontal: spacing.margin, marginBottom: spacing.sm },
 	input: {
 		minHeight: sizes.touchTarget,
 		padding: 0,

@@ -24,13 +24,15 @@ export const AddressForm = ({ podcast }: AddressFormProps) => {
 			message={t('podcast.editAddressHint')}
 			submitLabel={t('common.save')}
 			onSubmit={() => runWithLogin(changeAddress)}
-		>
-			<TextField
-				label={t('search.feedAddress')}
-				inputMode="url"
-				value={address}
-				onChangeText={setAddress}
-			/>
-		</Form>
+			renderFields={(submitForm) => (
+				<TextField
+					onSubmitEditing={submitForm}
+					label={t('search.feedAddress')}
+					inputMode="url"
+					value={address}
+					onChangeText={setAddress}
+				/>
+			)}
+		/>
 	)
 }

@@ -56,14 +56,7 @@ export const PodcastDetail = ({ podcast }: PodcastDetailProps) => {
 			}
 		>
 			{isSearching && (
-				<View style={layoutStyles.listHeader}>
-					<SearchField
-						autoFocus
-						label={t('podcast.search')}
-						value={query}
-						onChangeText={setQuery}
-					/>
-				</View>
+				<SearchField autoFocus label={t('podcast.search')} value={query} onChangeText={setQuery} />
 			)}
 			<ScreenList
 				data={episodes}

@@ -20,21 +20,25 @@ const LoginForm = ({ feedUrl, sendRequest }: LoginFormProps) => {
 			message={t('login.message', { host })}
 			submitLabel={t('login.signIn')}
 			onSubmit={() => sendRequest({ origin, username: username.trim(), password })}
-		>
-			<TextField
-				label={t('login.username')}
-				autoComplete="username"
-				value={username}
-				onChangeText={setUsername}
-			/>
-			<TextField
-				label={t('login.password')}
-				autoComplete="current-password"
-				secureTextEntry
-				value={password}
-				onChangeText={setPassword}
-			/>
-		</Form>
+			renderFields={(submitForm) => (
+				<>
+					<TextField
+						label={t('login.username')}
+						autoComplete="username"
+						value={username}
+						onChangeText={setUsername}
+					/>
+					<TextField
+						label={t('login.password')}
+						autoComplete="current-password"
+						secureTextEntry
+						onSubmitEditing={submitForm}
+						value={password}
+						onChangeText={setPassword}
+					/>
+				</>
+			)}
+		/>
 	)
 }
 

@@ -11,11 +11,12 @@ type FormProps = {
 	submitLabel: string
 	/** The sheet closes when this succeeds, unless it resolves with false. */
 	onSubmit: () => unknown
-	children?: ReactNode
+	/** Receives the form's submit action, for the keyboard's return key. */
+	renderFields?: (submitForm: () => void) => ReactNode
 }
 
-/** The body of a sheet that asks before acting, with optional fields as `children`. */
-export const Form = ({ message, submitLabel, onSubmit, children }: FormProps) => {
+/** The body of a sheet that asks before acting. */
+export const Form = ({ message, submitLabel, onSubmit, renderFields }: FormProps) => {
 	const { t } = useTranslation()
 	const { closeSheet } = useSheet()
 	const { isRunning, errorCode, runTask } = useTask()
@@ -23,14 +24,15 @@ export const Form = ({ message, submitLabel, onSubmit, children }: FormProps) =>
 		errorCode && t(errorCode === 'unauthorized' ? 'login.rejected' : `errors.${errorCode}`)
 	useAnnouncement(errorText)
 
-	const submitForm = async () => {
+	const submitAndClose = async () => {
 		if ((await onSubmit()) !== false) closeSheet()
 	}
+	const submitForm = () => runTask(submitAndClose())
 
 	return (
 		<>
 			{message && <Text color="quiet">{message}</Text>}
-			{children}
+			{renderFields?.(submitForm)}
 			{errorText && (
 				<Text role="alert" variant="detail" color="accent">
 					{errorText}
@@ -38,12 +40,7 @@ export const Form = ({ message, submitLabel, onSubmit, children }: FormProps) =>
 			)}
 			<ButtonRow>
 				<Button label={t('common.cancel')} onPress={closeSheet} />
-				<Button
-					isPrimary
-					label={submitLabel}
-					isBusy={isRunning}
-					onPress={() => runTask(submitForm())}
-				/>
+				<Button isPrimary label={submitLabel} isBusy={isRunning} onPress={submitForm} />
 			</ButtonRow>
 		</>
 	)

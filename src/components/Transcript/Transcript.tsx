@@ -35,9 +35,7 @@ const SearchableTranscript = ({ lines }: SearchableTranscriptProps) => {
 
 	return (
 		<>
-			<View style={layoutStyles.listHeader}>
-				<SearchField label={t('transcript.search')} value={input} onChangeText={setInput} />
-			</View>
+			<SearchField label={t('transcript.search')} value={input} onChangeText={setInput} />
 			<TranscriptLines
 				key={query ? 'matches' : 'all'}
 				lines={matches}

@@ -18,18 +18,22 @@ type TranscriptLinesProps = {
 	onSelect: (line: TranscriptLine) => void
 }
 
-/** Follows the audio until the user drags the list. */
+const AUTO_SCROLL_MS = 1500
+
+/** Follows the audio until the user scrolls the list. */
 export const TranscriptLines = ({ lines, currentIndex, onSelect }: TranscriptLinesProps) => {
 	const { t } = useTranslation()
 	const palette = usePalette()
 	const isMotionReduced = useReducedMotion()
 	const listRef = useRef<FlashListRef<TranscriptLine>>(null)
+	const autoScrollEndMs = useRef(Infinity)
 	const [initialIndex] = useState(currentIndex > 0 ? currentIndex : undefined)
 	const [isLoaded, setIsLoaded] = useState(false)
 	const [isFollowing, setIsFollowing] = useState(true)
 
 	useEffect(() => {
 		if (!isLoaded || !isFollowing || currentIndex < 0) return
+		autoScrollEndMs.current = performance.now() + AUTO_SCROLL_MS
 		void listRef.current?.scrollToIndex({
 			index: currentIndex,
 			viewPosition: 0.3,
@@ -51,6 +55,8 @@ export const TranscriptLines = ({ lines, currentIndex, onSelect }: TranscriptLin
 				keyboardShouldPersistTaps="handled"
 				onLoad={() => setIsLoaded(true)}
 				onScrollBeginDrag={() => setIsFollowing(false)}
+				// A screen reader or a wheel scrolls without a drag.
+				onScroll={() => performance.now() > autoScrollEndMs.current && setIsFollowing(false)}
 				ListEmptyComponent={
 					<Text color="quiet" isCentered>
 						{t('library.noMatches')}

@@ -7,7 +7,7 @@ import { parseJson } from '../json'
 const CLOUD_FORMAT_PREFIX = '1:'
 const SUBSCRIPTION_SHARD_COUNT = 32
 
-export const ENVELOPE_LENGTH = CLOUD_FORMAT_PREFIX.length + HASH_LENGTH
+const ENVELOPE_LENGTH = CLOUD_FORMAT_PREFIX.length + HASH_LENGTH
 
 /** A cloud value: format version, checksum, payload. An empty `payload` needs no value. */
 export const wrapPayload = (payload: string): string | null =>

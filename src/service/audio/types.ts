@@ -3,7 +3,7 @@ import type { HttpHeaders } from '../http/types'
 
 export type AudioSource = { uri: string; headers?: HttpHeaders }
 
-export type AudioMetadata = { title: string; artist: string; artworkUrl?: string }
+type AudioMetadata = { title: string; artist: string; artworkUrl?: string }
 
 export type AudioStatus = {
 	/** `buffering` says nothing about whether playback is paused. */

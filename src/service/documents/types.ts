@@ -1,6 +1,6 @@
-export type PickedDocument = { size: number; readBytes: () => Promise<Uint8Array> }
+type PickedDocument = { size: number; readBytes: () => Promise<Uint8Array> }
 
-export type SharedDocument = { name: string; mimeType: string; text: string }
+type SharedDocument = { name: string; mimeType: string; text: string }
 
 export type Documents = {
 	/** Resolves with null if the user cancels. */

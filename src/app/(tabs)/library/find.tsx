@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { EmptyState } from '@/components/Controls/EmptyState'
 import { SearchField } from '@/components/Controls/TextField'
 import { DetailScreen } from '@/components/Library/DetailScreen'
@@ -8,7 +7,6 @@ import { ScanResults } from '@/components/Library/ScanResults'
 import { filterByQuery } from '@/helpers/text/search'
 import { useApp } from '@/hooks/useApp'
 import { useDebouncedValue } from '@/hooks/useAsync'
-import { layoutStyles } from '@/styles'
 
 const DEBOUNCE_MS = 100
 
@@ -25,14 +23,12 @@ const FindScreen = () => {
 
 	return (
 		<DetailScreen title={t('library.find')}>
-			<View style={layoutStyles.listHeader}>
-				<SearchField
-					autoFocus
-					label={t('library.findPlaceholder')}
-					value={input}
-					onChangeText={setInput}
-				/>
-			</View>
+			<SearchField
+				autoFocus
+				label={t('library.findPlaceholder')}
+				value={input}
+				onChangeText={setInput}
+			/>
 			<ScanResults
 				runScan={runScan}
 				podcasts={podcasts}

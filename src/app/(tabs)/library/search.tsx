@@ -1,24 +1,20 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { SearchField } from '@/components/Controls/TextField'
 import { DetailScreen } from '@/components/Library/DetailScreen'
 import { SearchResults } from '@/components/Search/SearchResults'
-import { layoutStyles } from '@/styles'
 
 const SearchScreen = () => {
 	const { t } = useTranslation()
 	const [input, setInput] = useState('')
 	return (
 		<DetailScreen title={t('search.title')}>
-			<View style={layoutStyles.listHeader}>
-				<SearchField
-					autoFocus
-					label={t('search.placeholder')}
-					value={input}
-					onChangeText={setInput}
-				/>
-			</View>
+			<SearchField
+				autoFocus
+				label={t('search.placeholder')}
+				value={input}
+				onChangeText={setInput}
+			/>
 			<SearchResults input={input.trim()} />
 		</DetailScreen>
 	)
