@@ -24,6 +24,7 @@ const deleteDatabase = async ({ services: { storage }, database }: App) => {
 
 /** Keeps only the backup copy, as restoring a phone from its own backup does. */
 const simulateDeviceRestore = async (app: App) => {
+	await app.backupCopy.updateCopy()
 	await deleteDatabase(app)
 	location.replace('/')
 }

@@ -1,13 +1,10 @@
-import { startTransition, useCallback, useEffect, useState } from 'react'
+import { useCallback, useEffect } from 'react'
 import { useStore } from 'zustand'
 import { getPodcastId } from '@/helpers/episodeKey'
-import type { EpisodeScan } from '@/store/listening/librarySearch'
 import type { Episode, EpisodeKey } from '@/types/episode'
 import type { Progress } from '@/types/progress'
 import { useApp, usePlayerState } from './useApp'
 import { useAsyncValue } from './useAsync'
-
-const PRELOADED_ROW_COUNT = 15
 
 const useEpisodesRevision = (podcastId: string) =>
 	useStore(useApp().episodes.store, ({ revisions }) => revisions[podcastId])
@@ -49,23 +46,3 @@ export const useProgress = (key: EpisodeKey): Progress => {
 
 export const useIsInPlayer = (key: EpisodeKey): boolean =>
 	usePlayerState(({ episode }) => episode?.key === key)
-
-/** The results of the memoized `runScan` so far. Earlier results stay until new ones arrive. */
-export const useEpisodeScan = (runScan: EpisodeScan, isEnabled = true) => {
-	const { notices, episodes, progress } = useApp()
-	const [result, setResult] = useState({ runScan, keys: [] as EpisodeKey[], isComplete: false })
-	useEffect(() => {
-		if (!isEnabled) return
-		const controller = new AbortController()
-		// Loading the first rows beforehand lets the list lay them out once, in an interruptible render.
-		const showResults = async (keys: EpisodeKey[], isComplete: boolean) => {
-			const firstKeys = keys.slice(0, PRELOADED_ROW_COUNT)
-			await Promise.all([episodes.loadEpisodes(firstKeys), progress.loadForEpisodes(firstKeys)])
-			if (!controller.signal.aborted)
-				startTransition(() => setResult({ runScan, keys, isComplete }))
-		}
-		notices.reportFailure(runScan(showResults, controller.signal))
-		return () => controller.abort()
-	}, [runScan, isEnabled, notices, episodes, progress])
-	return { keys: result.keys, isComplete: result.isComplete && result.runScan === runScan }
-}

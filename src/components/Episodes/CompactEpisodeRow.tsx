@@ -1,5 +1,5 @@
 import { router } from 'expo-router'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { sizes } from '@/constants/tokens'
 import { getPodcastId } from '@/helpers/episodeKey'
@@ -47,7 +47,7 @@ type CompactEpisodeRowProps = Partial<Omit<MediaRowProps, 'children'>> & {
 }
 
 /** An episode in a list that mixes podcasts. A tap plays it, and a long press opens its menu. */
-export const CompactEpisodeRow = ({
+const Row = ({
 	episodeKey,
 	menuItems = [],
 	renderButtons,
@@ -87,3 +87,5 @@ export const CompactEpisodeRow = ({
 		</MediaRow>
 	)
 }
+
+export const CompactEpisodeRow = memo(Row)

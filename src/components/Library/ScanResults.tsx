@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { sizes, spacing } from '@/constants/tokens'
-import { useEpisodeScan } from '@/hooks/useEpisodes'
+import { useEpisodeScan, useGradualList } from '@/hooks/useEpisodeScan'
 import { MAX_RESULT_COUNT, type EpisodeScan } from '@/store/listening/librarySearch'
 import type { EpisodeKey } from '@/types/episode'
 import type { Podcast } from '@/types/podcast'
@@ -39,10 +39,11 @@ const renderItem = ({ item }: { item: Podcast | EpisodeKey }) =>
 export const ScanResults = ({ runScan, podcasts = [], emptyState }: ScanResultsProps) => {
 	const { t } = useTranslation()
 	const { keys, isComplete } = useEpisodeScan(runScan, useIsFocused())
+	const items = useGradualList([...podcasts, ...keys])
 	return (
 		<ScreenList
-			data={[...podcasts, ...keys]}
-			keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+			data={items}
+			drawDistance={100}
 			getItemType={(item) => typeof item}
 			renderItem={renderItem}
 			ListEmptyComponent={isComplete ? emptyState : <LoadingState />}

@@ -50,6 +50,7 @@ export const createEpisodeWriter = (core: Core) => {
 		await progress.loadPodcast(podcastId)
 		const storedCount = podcasts.getStoredPodcast(podcastId)?.episodeCount ?? 0
 		const stored = await episodeBuckets.readBuckets(podcastId, storedCount)
+		await device.yieldIfBusy()
 		const update = await computeUpdate(listBucketRows(stored))
 		if (!update) return
 

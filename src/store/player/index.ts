@@ -18,6 +18,8 @@ import { IDLE_PLAYER_STATE } from './state'
 
 type Dependencies = { library: Library; queue: Queue; downloads: Downloads; artwork: Artwork }
 
+type StartOptions = { isPlaying: boolean; startSec?: number; fileUri?: string | null }
+
 export const createPlayer = (core: Core, { library, queue, downloads, artwork }: Dependencies) => {
 	const {
 		playerStore: store,
@@ -65,7 +67,7 @@ export const createPlayer = (core: Core, { library, queue, downloads, artwork }:
 		audio.setMetadata({ title: episode.title, artist, artworkUrl })
 	}
 
-	const startEpisode = async (episode: Episode, isPlaying: boolean, startSec?: number) => {
+	const startEpisode = async (episode: Episode, { isPlaying, startSec, fileUri }: StartOptions) => {
 		persistence.saveChangedPosition()
 		const record = progress.getProgress(episode.key)
 		const positionSec = startSec ?? record.positionSec
@@ -74,7 +76,7 @@ export const createPlayer = (core: Core, { library, queue, downloads, artwork }:
 		persistence.setSavedPosition(positionSec)
 		store.setState({ episode, isPlaying, positionSec, durationSec: record.durationSec, speed })
 		if (startSec !== undefined && startSec !== getResumePosition(record)) persistence.savePosition()
-		await Promise.all([session.loadEpisode(), updateLockScreen(episode)])
+		await Promise.all([session.loadEpisode(fileUri), updateLockScreen(episode)])
 	}
 
 	const closePlayer = (): void => {
@@ -92,7 +94,7 @@ export const createPlayer = (core: Core, { library, queue, downloads, artwork }:
 		const next = await findNextEpisode(finished, queueKeys).catch(() => undefined)
 		if (ownRequestId === requestId && next) {
 			const startSec = getResumePosition(progress.getProgress(next.key))
-			notices.reportFailure(startEpisode(next, store.getState().isPlaying, startSec))
+			notices.reportFailure(startEpisode(next, { isPlaying: store.getState().isPlaying, startSec }))
 		} else if (ownRequestId === requestId) {
 			closePlayer()
 		}
@@ -138,12 +140,14 @@ export const createPlayer = (core: Core, { library, queue, downloads, artwork }:
 		}
 		assertPlayable(key)
 		const ownRequestId = ++requestId
-		const [episode] = await Promise.all([
+		const [episode, fileUri] = await Promise.all([
 			episodes.loadEpisode(key),
+			session.findFileUri(key),
 			progress.loadForEpisodes([key]),
 		])
 		if (!episode) throw new AppError('episodeMissing', `Episode ${key} is not stored`)
-		if (ownRequestId === requestId) await startEpisode(episode, true, startSec)
+		if (ownRequestId === requestId)
+			await startEpisode(episode, { isPlaying: true, startSec, fileUri })
 	}
 
 	/** Moves the player to the stored progress of its episode, without a new timestamp. */

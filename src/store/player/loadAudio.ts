@@ -4,14 +4,14 @@ import { AppError, assertSuccessStatus } from '@/helpers/errors'
 import { parseHttpUrl } from '@/helpers/url/httpUrl'
 import { listMediaUrls } from '@/helpers/url/trackingPrefix'
 import type { AudioSource } from '@/service/audio/types'
-import type { Episode } from '@/types/episode'
+import type { Episode, EpisodeKey } from '@/types/episode'
 import type { Core } from '../core'
 import type { Downloads } from '../downloads'
 
 const LOAD_TIMEOUT_MS = 30 * SECOND_MS
 
 export const createAudioLoader = (core: Core, downloads: Downloads) => {
-	const { device, logins } = core
+	const { device, episodes, logins } = core
 	const { audio, clock, files, http } = core.services
 
 	const getStreamSource = async (
@@ -36,27 +36,38 @@ export const createAudioLoader = (core: Core, downloads: Downloads) => {
 			audio.loadSource(source).finally(cancelTimeout).then(resolve, reject)
 		})
 
-	/** Loads the first source that works: the downloaded file, then each stream URL. */
-	const loadAudio = async (episode: Episode, signal: AbortSignal) => {
-		const localPath = downloads.getLocalPath(episode.key)
+	const loadStream = async (episode: Episode, signal: AbortSignal): Promise<number | null> => {
 		// A refresh can have changed the URL since `episode` entered the player.
-		const { enclosureUrl } = (await core.episodes.loadEpisode(episode.key)) ?? episode
-		const streamUrls = device.isOnline() ? listMediaUrls(enclosureUrl) : []
-		let cause: unknown
-		for (const location of localPath ? [localPath, ...streamUrls] : streamUrls) {
-			const isStream = location !== localPath
+		const { enclosureUrl } = (await episodes.loadEpisode(episode.key)) ?? episode
+		let lastError: unknown
+		for (const url of listMediaUrls(enclosureUrl)) {
 			try {
-				const source = isStream
-					? await getStreamSource(location, episode.podcastId, signal)
-					: { uri: await files.getUri(location) }
-				return { isStream, durationSec: await loadWithTimeout(source, signal) }
+				return await loadWithTimeout(await getStreamSource(url, episode.podcastId, signal), signal)
 			} catch (error) {
-				cause = error
+				lastError = error
 			}
 		}
-		const code = localPath || device.isOnline() ? 'playbackFailed' : 'notDownloaded'
-		throw new AppError(code, `No source loaded for episode ${episode.key}`, { cause })
+		throw lastError
 	}
 
-	return { loadAudio }
+	return {
+		/** Null if `key` is not downloaded. */
+		findFileUri: async (key: EpisodeKey): Promise<string | null> => {
+			const path = downloads.getLocalPath(key)
+			return path && files.getUri(path).catch(() => null)
+		},
+
+		/** Loads the first source that works: `fileUri`, then each stream URL. */
+		loadAudio: async (episode: Episode, fileUri: string | null, signal: AbortSignal) => {
+			try {
+				if (fileUri)
+					return { isStream: false, durationSec: await loadWithTimeout({ uri: fileUri }, signal) }
+			} catch (error) {
+				if (!device.isOnline()) throw error
+			}
+			if (!device.isOnline())
+				throw new AppError('notDownloaded', `Episode ${episode.key} has no file`)
+			return { isStream: true, durationSec: await loadStream(episode, signal) }
+		},
+	}
 }

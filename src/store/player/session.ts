@@ -34,7 +34,7 @@ export const createAudioSession = (
 ) => {
 	const { playerStore, preferences } = core
 	const { audio, clock } = core.services
-	const { loadAudio } = createAudioLoader(core, downloads)
+	const { findFileUri, loadAudio } = createAudioLoader(core, downloads)
 	const stallTimer = createRestartableTimer(clock, () => recoverFromFailure('playbackFailed'))
 	let phase: 'unloaded' | 'loading' | 'loaded' = 'unloaded'
 	let loadController = new AbortController()
@@ -94,7 +94,8 @@ export const createAudioSession = (
 		stallTimer.stopTimer()
 	}
 
-	const loadEpisode = async (): Promise<void> => {
+	/** With `fileUri` given, the engine starts to load before the screens render the new state. */
+	const loadEpisode = async (fileUri?: string | null): Promise<void> => {
 		const { episode } = playerStore.getState()
 		if (!episode) return
 		detachSource()
@@ -104,7 +105,7 @@ export const createAudioSession = (
 		const { signal } = loadController
 		playerStore.setState({ isBuffering: true, errorCode: null })
 		try {
-			const loaded = await loadAudio(episode, signal)
+			const loaded = await loadAudio(episode, fileUri ?? (await findFileUri(episode.key)), signal)
 			throwIfAborted(signal)
 			isStream = loaded.isStream
 			await seekToStart(episode, loaded.durationSec, signal)
@@ -118,7 +119,9 @@ export const createAudioSession = (
 			// Otherwise a lock screen command could play the source from 0 while statuses are ignored.
 			audio.unloadSource()
 			phase = 'unloaded'
-			recoverFromFailure(getErrorCode(error, 'playbackFailed'))
+			recoverFromFailure(
+				getErrorCode(error) === 'notDownloaded' ? 'notDownloaded' : 'playbackFailed',
+			)
 		}
 	}
 
@@ -170,6 +173,7 @@ export const createAudioSession = (
 	})
 
 	return {
+		findFileUri,
 		loadEpisode,
 		detachSource,
 		pauseAudio,

@@ -65,6 +65,7 @@ export const createBackupCopy = (
 
 	return {
 		store,
+		updateCopy,
 		declineOffer: closeOffer,
 		acceptOffer: (offer: Backup): Promise<void> => backup.restoreBackup(offer).then(closeOffer),
 		/** An unfinished onboarding also counts as no library: a restore was interrupted. */
@@ -88,10 +89,13 @@ export const createBackupCopy = (
 				if (BACKUP_SETTING_NAMES.some((name) => state[name] !== previous[name])) scheduleSoon()
 			})
 			progress.recordsChanged.addListener(({ isPositionSave }) =>
-				scheduleCopy(
-					isPositionSave && playerStore.getState().isPlaying ? LONG_DELAY_MS : SHORT_DELAY_MS,
-				),
+				scheduleCopy(isPositionSave ? LONG_DELAY_MS : SHORT_DELAY_MS),
 			)
+			// The system suspends a background app soon after its audio stops.
+			playerStore.subscribe(({ isPlaying }, previous) => {
+				if (previous.isPlaying && !isPlaying && !device.store.getState().isForeground)
+					scheduleSoon()
+			})
 			device.backgrounded.addListener(() => void updateCopy())
 			events.valueDamaged.addListener(() => scheduleCopy(0))
 			if (hasDamage) scheduleCopy(0)

@@ -95,4 +95,12 @@ describe("the copy in the device's backup", () => {
 		await source.setForeground(false)
 		expect(source.disk.files.get('backup.json')).toContain(',987,')
 	})
+
+	test('is brought up to date after a pause in the background', async () => {
+		await source.setForeground(false)
+		await source.playUntil(getKey('a', 2), 1234)
+		source.player.pausePlayback()
+		await source.clock.advanceTime(3000)
+		expect(source.disk.files.get('backup.json')).toContain(',1234,')
+	})
 })
