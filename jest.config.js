@@ -24,7 +24,11 @@ const createPhoneProject = (platform) => ({
 	// Reanimated's Jest set-up leaves an animation frame pending, which reads globals after teardown.
 	testEnvironmentOptions: { globalsCleanup: 'off' },
 	testMatch: ['<rootDir>/test/{screens,adapters}/**/*.test.{ts,tsx}'],
-	moduleNameMapper,
+	moduleNameMapper: {
+		...moduleNameMapper,
+		// The patched source that Metro bundles for phones. Jest would resolve the unpatched `main`.
+		'^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src/index.tsx',
+	},
 	transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
 		pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
 	),

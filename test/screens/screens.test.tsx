@@ -9,6 +9,15 @@ import { pressControl, renderApp } from './renderApp'
 const sendAccessibilityAction = (element, actionName) =>
 	fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } })
 
+const consoleErrors = []
+
+// Lists and animations update on their own timers, outside of `act`.
+jest.spyOn(console, 'error').mockImplementation((...args) => {
+	if (!String(args[0]).includes('not wrapped in act')) consoleErrors.push(args)
+})
+
+afterEach(() => expect(consoleErrors.splice(0)).toEqual([]))
+
 test('onboarding saves the sort mode and leads to the Library', async () => {
 	const app = await launchTestApp()
 	await renderApp(app, '/')
@@ -62,7 +71,7 @@ describe('with a subscription', () => {
 			await app.playUntil(getKey('a', 1), 600)
 			await renderApp(app)
 			await pressControl(/^Open player/)
-			await sendAccessibilityAction(screen.getByRole('slider'), actionName)
+			await sendAccessibilityAction(screen.getByRole('adjustable'), actionName)
 			expect(app.audio.state.positionSec).toBe(positionSec)
 		},
 	)

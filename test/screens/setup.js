@@ -16,4 +16,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 	}
 })
 
-require('react-native-reanimated').setUpTests()
+const reanimated = require('react-native-reanimated')
+reanimated.setUpTests()
+// The sheet, slider and draggable list pass dependency arrays, which Reanimated warns of per render.
+reanimated.configureReanimatedLogger({ level: reanimated.ReanimatedLogLevel.error })
