@@ -47,7 +47,6 @@ export const ReorderableList = ({
 			onDragEnd={({ data, from, to }) => from !== to && data[to] && onMove(data[to], to)}
 			ListHeaderComponent={keys.length > 0 ? header : undefined}
 			ListEmptyComponent={emptyState}
-
 			activationDistance={20}
 			initialNumToRender={10}
 			maxToRenderPerBatch={1}
