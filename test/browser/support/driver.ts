@@ -21,6 +21,8 @@ export const createDriver = async (
 	deviceName = 'phone',
 ) => {
 	await page.addInitScript(AUDIO_PROBE)
+	// Interception starts some time after the first listener is added, and a click could precede it.
+	page.on('filechooser', () => {})
 	const root = page.locator('#root')
 	const frontElements = page.locator(':visible:not([aria-hidden=true] *, [inert] *)')
 
@@ -31,7 +33,10 @@ export const createDriver = async (
 	const listRows = () => root.getByTestId('row').and(frontElements)
 	const getRow = (title: string) =>
 		listRows().filter({ has: page.getByText(title, { exact: true }) })
-	const openTab = (name: string) => root.getByRole('tab', { name }).click()
+	const openTab = async (name: string) => {
+		await root.getByRole('tab', { name }).click()
+		await root.getByRole('tab', { name, selected: true }).waitFor()
+	}
 
 	/** Lists recycle their views, so the order on screen is not the document's. */
 	const readTitles = (locator: Locator) =>
