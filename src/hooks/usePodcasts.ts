@@ -1,25 +1,36 @@
+import { omit } from 'es-toolkit'
 import { useDeferredValue, useEffect, useMemo } from 'react'
 import type { ImageURISource } from 'react-native'
 import { useStore } from 'zustand'
+import { useShallow } from 'zustand/react/shallow'
 import { sortPodcasts } from '@/helpers/library/sortPodcasts'
-import type { Podcast } from '@/types/podcast'
+import { HIDDEN_PODCAST_FIELDS, type Podcast, type PodcastView } from '@/types/podcast'
 import { useApp, useSetting } from './useApp'
 
 /** A stored podcast, or one that is being previewed. */
-export const usePodcast = (podcastId: string): Podcast | undefined => {
+export const usePodcast = (podcastId: string): PodcastView | undefined => {
 	const { podcasts } = useApp()
 	useStore(podcasts.previewStore, () => podcasts.getPreview(podcastId))
-	return useStore(podcasts.store, () => podcasts.getPodcast(podcastId))
+	return useStore(
+		podcasts.store,
+		useShallow(() => {
+			const podcast = podcasts.getPodcast(podcastId)
+			return podcast && omit(podcast, HIDDEN_PODCAST_FIELDS)
+		}),
+	)
 }
 
-export const useSortedPodcasts = (): Podcast[] => {
+/** Returns the same array until the order changes. */
+export const useSortedPodcastIds = (): string[] => {
 	const { podcasts, services } = useApp()
 	const rows = useDeferredValue(useStore(podcasts.store, (state) => state.rows))
 	const sortMode = useSetting('sortMode')
-	return useMemo(() => {
+	const selectIds = useShallow((sorted: Podcast[]) => sorted.map(({ id }) => id))
+	const sorted = useMemo(() => {
 		const subscribed = [...rows.values()].filter(({ isSubscribed }) => isSubscribed)
 		return sortPodcasts(subscribed, sortMode, services.clock.getTime())
 	}, [rows, sortMode, services])
+	return selectIds(sorted)
 }
 
 /** A remote image is requested with the app's user agent instead of the platform's. */
@@ -32,7 +43,7 @@ export const useImageSource = (uri: string | null): ImageURISource | null => {
 }
 
 /** The artwork file of a stored podcast, or the remote artwork of a preview. */
-export const useArtworkUri = (podcast: Podcast | undefined): string | null => {
+export const useArtworkUri = (podcast: PodcastView | undefined): string | null => {
 	const { artwork } = useApp()
 	const { id, artworkPath, artworkUrl = null, isSubscribed } = podcast ?? {}
 	const uri = useStore(artwork.store, (uris) => uris[artworkPath ?? ''])

@@ -55,8 +55,18 @@ export const podcastPrefsSchema = v.object({
 	continuePlaying: v.boolean(),
 })
 
+/** Fields that each refresh or playback changes, and that no screen shows. */
+export const HIDDEN_PODCAST_FIELDS = [
+	'lastFetchedAt',
+	'lastPlayedAt',
+	'etag',
+	'lastModified',
+	'contentHash',
+] as const
+
 export type Subscription = v.InferOutput<typeof subscriptionSchema>
 export type Podcast = v.InferOutput<typeof podcastSchema>
+export type PodcastView = Omit<Podcast, (typeof HIDDEN_PODCAST_FIELDS)[number]>
 export type PodcastPrefs = v.InferOutput<typeof podcastPrefsSchema>
 
 /** HTTP Basic credentials and the only origin that receives them. */

@@ -7,8 +7,7 @@ import { sizes, spacing } from '@/constants/tokens'
 import { useApp } from '@/hooks/useApp'
 import { useReportedTask } from '@/hooks/useAsync'
 import { useLayout } from '@/hooks/useLayout'
-import { useSortedPodcasts } from '@/hooks/usePodcasts'
-import type { Podcast } from '@/types/podcast'
+import { useSortedPodcastIds } from '@/hooks/usePodcasts'
 import { OfflineBanner } from '../Controls/Banner'
 import { Button } from '../Controls/Button'
 import { EmptyState } from '../Controls/EmptyState'
@@ -70,9 +69,9 @@ const EmptyLibrary = () => {
 	)
 }
 
-type GridProps = { podcasts: Podcast[] }
+type GridProps = { podcastIds: string[] }
 
-const Grid = ({ podcasts }: GridProps) => {
+const Grid = ({ podcastIds }: GridProps) => {
 	const { library } = useApp()
 	const columnCount = useColumnCount()
 	const { hasTwoPanes } = useLayout()
@@ -81,11 +80,12 @@ const Grid = ({ podcasts }: GridProps) => {
 
 	return (
 		<ScreenList
-			data={podcasts}
+			data={podcastIds}
 			numColumns={columnCount}
-			keyExtractor={({ id }) => id}
+			drawDistance={MIN_TILE_WIDTH}
+			keyExtractor={(id) => id}
 			renderItem={({ item }) => (
-				<PodcastTile podcast={item} isSelected={hasTwoPanes && item.id === selectedId} />
+				<PodcastTile podcastId={item} isSelected={hasTwoPanes && item === selectedId} />
 			)}
 			ListHeaderComponent={LibraryStatus}
 			ListEmptyComponent={EmptyLibrary}
@@ -98,7 +98,7 @@ const Grid = ({ podcasts }: GridProps) => {
 
 const MemoizedGrid = memo(Grid)
 
-export const PodcastGrid = () => <MemoizedGrid podcasts={useSortedPodcasts()} />
+export const PodcastGrid = () => <MemoizedGrid podcastIds={useSortedPodcastIds()} />
 
 const styles = StyleSheet.create({
 	grid: { paddingHorizontal: spacing.margin - TILE_PADDING },

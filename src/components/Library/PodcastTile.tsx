@@ -3,21 +3,23 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { radius, spacing } from '@/constants/tokens'
 import { usePalette } from '@/hooks/usePalette'
+import { usePodcast } from '@/hooks/usePodcasts'
 import { layoutStyles } from '@/styles'
-import type { Podcast } from '@/types/podcast'
 import { PodcastArtwork } from '../Controls/Artwork'
 import { Icon } from '../Controls/Icon'
 import { Text } from '../Controls/Text'
 import { Touchable } from '../Controls/Touchable'
 import { openFromLibrary } from './navigation'
 
-type PodcastTileProps = { podcast: Podcast; isSelected: boolean }
+type PodcastTileProps = { podcastId: string; isSelected: boolean }
 
 export const TILE_PADDING = 6
 
-const Tile = ({ podcast, isSelected }: PodcastTileProps) => {
+const Tile = ({ podcastId, isSelected }: PodcastTileProps) => {
 	const { t } = useTranslation()
 	const palette = usePalette()
+	const podcast = usePodcast(podcastId)
+	if (!podcast) return null
 	const { id, title, fetchError, episodeCount, unplayedCount } = podcast
 	const countText =
 		episodeCount > 0 ? t('library.unplayed', { count: unplayedCount }) : t('library.noEpisodes')

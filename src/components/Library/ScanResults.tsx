@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { sizes, spacing } from '@/constants/tokens'
@@ -22,17 +22,25 @@ type ScanResultsProps = {
 	emptyState: ReactElement
 }
 
+type PodcastRowProps = { podcast: Podcast }
+
+const PodcastRow = ({ podcast }: PodcastRowProps) => (
+	<MediaRow
+		artwork={<PodcastArtwork podcastId={podcast.id} size={sizes.rowArtwork} />}
+		title={podcast.title}
+		detail={<RowDetail text={podcast.author} />}
+		indicator={<Icon name="chevron-forward" size={18} color="quiet" />}
+		onPress={() => router.push(`/library/podcast/${podcast.id}`)}
+	/>
+)
+
+const MemoizedPodcastRow = memo(PodcastRow)
+
 const renderItem = ({ item }: { item: Podcast | EpisodeKey }) =>
 	typeof item === 'string' ? (
 		<CompactEpisodeRow episodeKey={item} />
 	) : (
-		<MediaRow
-			artwork={<PodcastArtwork podcastId={item.id} size={sizes.rowArtwork} />}
-			title={item.title}
-			detail={<RowDetail text={item.author} />}
-			indicator={<Icon name="chevron-forward" size={18} color="quiet" />}
-			onPress={() => router.push(`/library/podcast/${item.id}`)}
-		/>
+		<MemoizedPodcastRow podcast={item} />
 	)
 
 /** The episodes that `runScan` finds. The scan repeats whenever the screen regains focus. */

@@ -1,12 +1,12 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useApp } from '@/hooks/useApp'
-import type { Login, Podcast } from '@/types/podcast'
+import type { Login, PodcastView } from '@/types/podcast'
 import { TextField } from '../Controls/TextField'
 import { Form } from '../Sheets/Form'
 import { useLoginPrompt } from './useLoginPrompt'
 
-type AddressFormProps = { podcast: Podcast }
+type AddressFormProps = { podcast: PodcastView }
 
 export const AddressForm = ({ podcast }: AddressFormProps) => {
 	const { t } = useTranslation()

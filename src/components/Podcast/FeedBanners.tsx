@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import { getHostName } from '@/helpers/url/httpUrl'
 import { useApp } from '@/hooks/useApp'
-import type { Login, Podcast } from '@/types/podcast'
+import type { Login, PodcastView } from '@/types/podcast'
 import { Banner } from '../Controls/Banner'
 import { useLoginPrompt } from './useLoginPrompt'
 
-type FeedBannersProps = { podcast: Podcast }
+type FeedBannersProps = { podcast: PodcastView }
 
 /** The podcast's refresh error, and a move that its publisher has announced. */
 export const FeedBanners = ({ podcast }: FeedBannersProps) => {

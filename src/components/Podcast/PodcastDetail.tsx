@@ -7,7 +7,7 @@ import {
 	type EpisodeFilter,
 } from '@/hooks/useFilteredEpisodes'
 import { layoutStyles } from '@/styles'
-import type { Podcast } from '@/types/podcast'
+import type { PodcastView } from '@/types/podcast'
 import { EmptyState, ErrorState, LoadingState } from '../Controls/EmptyState'
 import { IconButton } from '../Controls/IconButton'
 import { SegmentedControl } from '../Controls/SegmentedControl'
@@ -19,7 +19,7 @@ import { FeedBanners } from './FeedBanners'
 import { PodcastHeader } from './PodcastHeader'
 import { PodcastMenuButton } from './PodcastMenuButton'
 
-type PodcastDetailProps = { podcast: Podcast }
+type PodcastDetailProps = { podcast: PodcastView }
 
 export const PodcastDetail = ({ podcast }: PodcastDetailProps) => {
 	const { t } = useTranslation()

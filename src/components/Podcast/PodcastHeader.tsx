@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { fonts, spacing } from '@/constants/tokens'
 import { useApp } from '@/hooks/useApp'
 import { useTask } from '@/hooks/useAsync'
-import type { Podcast } from '@/types/podcast'
+import type { PodcastView } from '@/types/podcast'
 import { PodcastArtwork } from '../Controls/Artwork'
 import { Banner } from '../Controls/Banner'
 import { Button } from '../Controls/Button'
@@ -13,7 +13,7 @@ import { Touchable } from '../Controls/Touchable'
 import { navigateBack } from '../Shell/Screen'
 import { useSubscriptionPrompts } from './useSubscriptionPrompts'
 
-type PodcastHeaderProps = { podcast: Podcast }
+type PodcastHeaderProps = { podcast: PodcastView }
 
 const EXCERPT_LENGTH = 120
 

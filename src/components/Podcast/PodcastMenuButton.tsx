@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { useApp } from '@/hooks/useApp'
 import { useReportedTask } from '@/hooks/useAsync'
 import { useSheet } from '@/hooks/useSheet'
-import type { Podcast } from '@/types/podcast'
+import type { PodcastView } from '@/types/podcast'
 import { IconButton } from '../Controls/IconButton'
 import { Form } from '../Sheets/Form'
 import { Menu, type MenuItem } from '../Sheets/Menu'
@@ -11,7 +11,7 @@ import { AddressForm } from './AddressForm'
 import { Preferences } from './Preferences'
 import { useSubscriptionPrompts } from './useSubscriptionPrompts'
 
-type PodcastMenuButtonProps = { podcast: Podcast }
+type PodcastMenuButtonProps = { podcast: PodcastView }
 
 export const PodcastMenuButton = ({ podcast }: PodcastMenuButtonProps) => {
 	const { t } = useTranslation()

@@ -1,7 +1,7 @@
 import { useApp } from '@/hooks/useApp'
 import { useSheet } from '@/hooks/useSheet'
 import { t } from '@/locales'
-import type { Podcast } from '@/types/podcast'
+import type { PodcastView } from '@/types/podcast'
 import { Form } from '../Sheets/Form'
 
 export const useSubscriptionPrompts = () => {
@@ -9,7 +9,7 @@ export const useSubscriptionPrompts = () => {
 	const { openSheet } = useSheet()
 
 	return {
-		confirmUnsubscribe: ({ id, title }: Podcast, onConfirm?: () => void): void => {
+		confirmUnsubscribe: ({ id, title }: PodcastView, onConfirm?: () => void): void => {
 			const unsubscribeFromPodcast = () => {
 				onConfirm?.()
 				return library.unsubscribeFromPodcast(id)

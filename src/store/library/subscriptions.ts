@@ -1,7 +1,7 @@
 import { createKeyedMutex, throwIfAborted } from '@/helpers/async'
 import { mergeEpisodes } from '@/helpers/library/mergeEpisodes'
 import { formatIsoDate, getNextTimestamp } from '@/helpers/time'
-import type { Podcast } from '@/types/podcast'
+import type { PodcastView } from '@/types/podcast'
 import type { Core } from '../core'
 import { createAddressResolver, type AddressRequest, type ResolvedPodcast } from './resolveAddress'
 import { createFeedStorer } from './storeFeed'
@@ -71,7 +71,7 @@ export const createSubscriptions = (core: Core) => {
 		loadPreview,
 		subscribeToAddress,
 		/** Uses the podcast's preview if it is still in memory. */
-		subscribeToPodcast: ({ id, feedUrl, directoryId }: Podcast): Promise<SubscribeResult> => {
+		subscribeToPodcast: ({ id, feedUrl, directoryId }: PodcastView): Promise<SubscribeResult> => {
 			const preview = podcasts.getPreview(id)
 			if (preview) return storeSubscription(preview)
 			return subscribeToAddress({ address: feedUrl, directoryId: directoryId ?? undefined })

@@ -1,25 +1,16 @@
-import { useMemo, useState } from 'react'
+import { useDeferredValue, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { EmptyState } from '@/components/Controls/EmptyState'
 import { SearchField } from '@/components/Controls/TextField'
 import { DetailScreen } from '@/components/Library/DetailScreen'
-import { ScanResults } from '@/components/Library/ScanResults'
-import { filterByQuery } from '@/helpers/text/search'
-import { useApp } from '@/hooks/useApp'
+import { LibrarySearchResults } from '@/components/Library/LibrarySearchResults'
 import { useDebouncedValue } from '@/hooks/useAsync'
 
 const DEBOUNCE_MS = 100
 
 const FindScreen = () => {
 	const { t } = useTranslation()
-	const { library, librarySearch } = useApp()
 	const [input, setInput] = useState('')
-	const query = useDebouncedValue(input.trim(), DEBOUNCE_MS)
-	const runScan = useMemo(() => librarySearch.searchTitles(query), [librarySearch, query])
-	const podcasts = useMemo(
-		() => (query ? filterByQuery(library.listSortedPodcasts(), query, ({ title }) => title) : []),
-		[library, query],
-	)
+	const query = useDeferredValue(useDebouncedValue(input.trim(), DEBOUNCE_MS))
 
 	return (
 		<DetailScreen title={t('library.find')}>
@@ -29,17 +20,7 @@ const FindScreen = () => {
 				value={input}
 				onChangeText={setInput}
 			/>
-			<ScanResults
-				runScan={runScan}
-				podcasts={podcasts}
-				emptyState={
-					<EmptyState
-						icon="search"
-						title={t(query ? 'library.noMatches' : 'library.findStart')}
-						hint={t('library.findHint')}
-					/>
-				}
-			/>
+			<LibrarySearchResults query={query} />
 		</DetailScreen>
 	)
 }
