@@ -103,7 +103,8 @@ export const createAudioSession = (
 		loadController = new AbortController()
 		hadFileAtLoad = downloads.getLocalPath(episode.key) !== null
 		const { signal } = loadController
-		playerStore.setState({ isBuffering: true, errorCode: null })
+		// A file loads so quickly that a spinner would only flicker.
+		playerStore.setState({ isBuffering: !hadFileAtLoad, errorCode: null })
 		try {
 			const loaded = await loadAudio(episode, fileUri ?? (await findFileUri(episode.key)), signal)
 			throwIfAborted(signal)
