@@ -17,12 +17,15 @@ const ESM_PACKAGES = [
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' }
 
+// Reanimated's Jest set-up leaves an animation frame pending, which reads globals after teardown.
+// A worker process keeps the mode of its first project, so every project sets it.
+const testEnvironmentOptions = { globalsCleanup: 'off' }
+
 const createPhoneProject = (platform) => ({
 	displayName: platform,
 	preset: `jest-expo/${platform}`,
 	resolver: 'react-native-reanimated/jest/resolver',
-	// Reanimated's Jest set-up leaves an animation frame pending, which reads globals after teardown.
-	testEnvironmentOptions: { globalsCleanup: 'off' },
+	testEnvironmentOptions,
 	testMatch: ['<rootDir>/test/{screens,adapters}/**/*.test.{ts,tsx}'],
 	moduleNameMapper: {
 		...moduleNameMapper,
@@ -39,6 +42,7 @@ module.exports = {
 	projects: [
 		{
 			displayName: 'unit',
+			testEnvironmentOptions,
 			testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
 			moduleNameMapper,
 			transform: { '\\.[jt]s$': '<rootDir>/test/support/esbuildTransformer.js' },

@@ -82,7 +82,7 @@ describe('with a subscription', () => {
 	])('the accessibility action %s leaves the queue as %j', async (actionName, numbers) => {
 		app.queue.setKeys([getKey('a', 1), getKey('a', 2)])
 		await renderApp(app, '/queue')
-		await sendAccessibilityAction(await screen.findByText('a 1'), actionName)
+		await sendAccessibilityAction(await screen.findByRole('button', { name: /a 1/ }), actionName)
 		expect(app.queue.listKeys()).toEqual(numbers.map((number) => getKey('a', number)))
 	})
 
