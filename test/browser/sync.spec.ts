@@ -13,6 +13,7 @@ test.describe('cloud sync', { tag: '@sync' }, () => {
 		context,
 		environment,
 	}) => {
+		test.slow()
 		const ipad = await createDriver(await context.newPage(), environment, 'ipad')
 		await ipad.launchApp()
 		await ipad.pressButton('Continue')

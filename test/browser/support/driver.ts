@@ -108,7 +108,11 @@ export const createDriver = async (
 		launchApp,
 		getSwitch: (name: string) => root.getByRole('switch', { name }),
 		selectOption: (name: Name) => root.getByRole('radio', { name }).click(),
-		openPlayer: () => pressButton(/^Open player/),
+		openPlayer: async () => {
+			await pressButton(/^Open player/)
+			// Until the player covers it, the mini bar has buttons of the same names.
+			await expect(getButton(/^Open player/)).toHaveCount(0)
+		},
 		readRowTitles: () => readTitles(listRows()),
 		readLibraryTitles: () => readTitles(root.getByTestId('podcast-tile').and(frontElements)),
 		setConditions: (changes: Partial<ReturnType<typeof inglenook.conditions.getState>>) =>
