@@ -91,10 +91,10 @@ export const createBackupCopy = (
 			progress.recordsChanged.addListener(({ isPositionSave }) =>
 				scheduleCopy(isPositionSave ? LONG_DELAY_MS : SHORT_DELAY_MS),
 			)
-			// The system suspends a background app soon after its audio stops.
+			// Once background audio has stopped, a timer might never run.
 			playerStore.subscribe(({ isPlaying }, previous) => {
 				if (previous.isPlaying && !isPlaying && !device.store.getState().isForeground)
-					scheduleSoon()
+					void updateCopy()
 			})
 			device.backgrounded.addListener(() => void updateCopy())
 			events.valueDamaged.addListener(() => scheduleCopy(0))

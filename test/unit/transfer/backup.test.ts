@@ -96,11 +96,11 @@ describe("the copy in the device's backup", () => {
 		expect(source.disk.files.get('backup.json')).toContain(',987,')
 	})
 
-	test('is brought up to date after a pause in the background', async () => {
+	test('is brought up to date by a pause in the background, with no timer', async () => {
 		await source.setForeground(false)
 		await source.playUntil(getKey('a', 2), 1234)
 		source.player.pausePlayback()
-		await source.clock.advanceTime(3000)
+		await waitForIdle()
 		expect(source.disk.files.get('backup.json')).toContain(',1234,')
 	})
 })
