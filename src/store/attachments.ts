@@ -2,7 +2,7 @@ import { isString } from 'es-toolkit'
 import { MAX_ATTACHMENT_BYTES } from '@/constants/limits'
 import { SECOND_MS } from '@/constants/time'
 import { getPodcastId } from '@/helpers/episodeKey'
-import { AppError, assertSuccessStatus } from '@/helpers/errors'
+import { assertSuccessStatus } from '@/helpers/errors'
 import { decodeText } from '@/helpers/text/decode'
 import type { EpisodeKey } from '@/types/episode'
 import type { Core } from './core'
@@ -28,7 +28,7 @@ export const createAttachments = ({
 	const fetchText = async (key: EpisodeKey, type: AttachmentType): Promise<string | null> => {
 		const url = (await episodes.loadDetails(key))[`${type}Url`]
 		if (!url) return null
-		if (!device.isOnline()) throw new AppError('offline', 'Device is offline')
+		device.assertOnline()
 		const login = await logins.getLogin(getPodcastId(key), url)
 		const response = await http.sendRequest({
 			url,

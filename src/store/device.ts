@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla'
 import { createEmitter } from '@/helpers/emitter'
+import { AppError } from '@/helpers/errors'
 import type { Services } from '@/service'
 import type { NetworkState } from '@/service/network'
 import type { YieldIfBusy } from '@/types/async'
@@ -57,6 +58,9 @@ export const createDevice = ({ network, lifecycle, clock }: Services) => {
 		networkChanged,
 		yieldIfBusy,
 		isOnline: (): boolean => store.getState().isOnline,
+		assertOnline: (): void => {
+			if (!store.getState().isOnline) throw new AppError('offline', 'Device is offline')
+		},
 		loadState: async (): Promise<void> => store.setState(await network.getState()),
 	}
 }

@@ -63,7 +63,7 @@ export const createFeedFetcher = ({ services: { http, clock }, device }: Core) =
 		options: FetchOptions,
 	): Promise<FetchResult | null> => {
 		const { login, isConditional, signal } = options
-		if (!device.isOnline()) throw new AppError('offline', 'Device is offline')
+		device.assertOnline()
 		const { status, headers, body, finalUrl, permanentUrl } = await http.sendRequest({
 			url: podcast.feedUrl,
 			headers: createRequestHeaders(podcast, isConditional),

@@ -75,7 +75,7 @@ export const createRefresher = (core: Core, { mergeAfterMove }: PodcastMerger) =
 		)
 
 	const refreshLibrary = async (): Promise<void> => {
-		if (!device.isOnline()) throw new AppError('offline', 'Device is offline')
+		device.assertOnline()
 		if (refreshStore.getState().totalCount > 0) return
 		const targets = podcasts.listSubscribed()
 		refreshStore.setState({ doneCount: 0, totalCount: targets.length })
